@@ -1,1 +1,4 @@
-export {};
+export { renderCsv } from './csv';
+export { renderReportHtml } from './document';
+export { getPageSize, PAGE_MARGINS, type PageSize } from './page';
+export type * from './types';

@@ -1,0 +1,2 @@
+export { findChromiumPath } from './chromium';
+export { readPdf, renderPdf, type PdfContent } from './pdf';

@@ -1,0 +1,34 @@
+import { renderBlock } from './blocks';
+import { escapeHtml } from './format';
+import { getContentWidth, getPageSize } from './page';
+import { renderStylesheet } from './stylesheet';
+import type { Report, ReportSection } from './types';
+
+const BRAND_MARK =
+  '<div class="brand"><svg viewBox="0 0 24 16" fill="none" stroke="#000" stroke-width="1.5">' +
+  '<rect x="1" y="1" width="22" height="14" rx="7"/><rect x="5" y="5" width="14" height="6" rx="3"/>' +
+  '</svg>Chalkline</div>';
+
+function renderSection(section: ReportSection, report: Report): string {
+  const title = section.title ?? report.title;
+  const subtitle = section.subtitle ?? report.subtitle;
+  const subtitleHtml = subtitle ? `<p class="subtitle">${escapeHtml(subtitle)}</p>` : '';
+  const contentWidth = getContentWidth(report);
+  const blocks = section.blocks.map((block) => renderBlock(block, report.language, contentWidth));
+  return (
+    `<section><header><div><h1>${escapeHtml(title)}</h1>${subtitleHtml}</div>${BRAND_MARK}</header>` +
+    `${blocks.join('')}</section>`
+  );
+}
+
+/** Returns a self-contained HTML document: no script, and no font or image to load. */
+export function renderReportHtml(report: Report): string {
+  const sections = report.sections.length > 0 ? report.sections : [{ blocks: [] }];
+  return (
+    `<!DOCTYPE html><html lang="${report.language}"><head><meta charset="utf-8">` +
+    '<meta name="viewport" content="width=device-width, initial-scale=1">' +
+    `<title>${escapeHtml(report.title)}</title>` +
+    `<style>${renderStylesheet(getPageSize(report))}</style></head>` +
+    `<body>${sections.map((section) => renderSection(section, report)).join('')}</body></html>`
+  );
+}
