@@ -1,0 +1,1 @@
+"""The Chalkline server: accounts, sync, live updates and data export."""

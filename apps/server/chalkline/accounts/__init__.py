@@ -1,0 +1,1 @@
+"""Teachers, passwords and access tokens."""

@@ -1,0 +1,6 @@
+from chalkline.wire import WireModel
+
+
+class ErrorBody(WireModel):
+    code: str
+    message: str

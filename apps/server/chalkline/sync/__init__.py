@@ -1,0 +1,1 @@
+"""Replication of rows between the devices of one teacher."""

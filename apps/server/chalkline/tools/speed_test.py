@@ -1,0 +1,30 @@
+from typing import Literal
+
+from pydantic import Field
+
+from chalkline.tools.base import BaseResultRow, BaseToolInstanceRow
+from chalkline.wire import Count, Quantity, Uuid, WireModel
+
+
+class MasPayload(WireModel):
+    protocol: Literal["prog1", "prog2", "run12", "run6", "manual"]
+    stage: Count | None = None
+    distance_m: Count | None = None
+    mas_kmh: Quantity
+    vo2max: Quantity = Field(alias="vo2max")
+
+
+class SpeedTestSettings(WireModel):
+    protocol: Literal["prog1", "prog2", "run12", "run6"]
+    student_ids: list[Uuid] | None = None
+    lap_distance_m: Quantity | None = None
+
+
+class MasResultRow(BaseResultRow):
+    tool: Literal["mas"]
+    payload: MasPayload
+
+
+class SpeedTestInstanceRow(BaseToolInstanceRow):
+    tool: Literal["speedTest"]
+    settings: SpeedTestSettings

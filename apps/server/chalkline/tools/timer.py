@@ -1,0 +1,17 @@
+from typing import Literal
+
+from chalkline.tools.base import BaseToolInstanceRow
+from chalkline.wire import Count, Quantity, WireModel
+
+
+class TimerSettings(WireModel):
+    mode: Literal["stopwatch", "countdown"]
+    work_s: Count
+    rest_s: Count
+    rounds: Count
+    splits_s: list[Quantity] | None = None
+
+
+class TimerInstanceRow(BaseToolInstanceRow):
+    tool: Literal["timer"]
+    settings: TimerSettings

@@ -1,0 +1,30 @@
+from typing import Literal
+
+from chalkline.tools.base import BaseResultRow, BaseToolInstanceRow
+from chalkline.wire import Count, Label, WireModel
+
+TournamentFormat = Literal["roundRobin", "challenge"]
+
+
+class TournamentPayload(WireModel):
+    format: TournamentFormat
+    team_name: Label
+    rank: Count
+    team_count: Count
+
+
+class TournamentSettings(WireModel):
+    format: TournamentFormat
+    mode: Literal["individual", "team"]
+    court_count: Count
+    pool_count: Count | None = None
+
+
+class TournamentResultRow(BaseResultRow):
+    tool: Literal["tournament"]
+    payload: TournamentPayload
+
+
+class TournamentInstanceRow(BaseToolInstanceRow):
+    tool: Literal["tournament"]
+    settings: TournamentSettings
