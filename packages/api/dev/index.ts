@@ -1,0 +1,1 @@
+export { createFakeServer, type FakeServer } from './fakeServer';
