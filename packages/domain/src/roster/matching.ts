@@ -1,0 +1,80 @@
+import { foldText } from './text';
+import type { RosterIdentity, RosterName } from './types';
+
+/** Equal for names that differ only in case, accents or punctuation. */
+function getNameKey(student: RosterName): string {
+  return `${foldText(student.firstName)}|${foldText(student.lastInitial)}`;
+}
+
+function groupByName<Student extends RosterName>(
+  students: readonly Student[],
+): Map<string, Student[]> {
+  const groups = new Map<string, Student[]>();
+  for (const student of students) {
+    const key = getNameKey(student);
+    const group = groups.get(key) ?? [];
+    group.push(student);
+    groups.set(key, group);
+  }
+  return groups;
+}
+
+/** Tells whether no value that both students have differs. */
+function hasCompatibleDetails(left: RosterIdentity, right: RosterIdentity): boolean {
+  const isSexCompatible = !left.sex || !right.sex || left.sex === right.sex;
+  return (
+    isSexCompatible && (!left.birthYear || !right.birthYear || left.birthYear === right.birthYear)
+  );
+}
+
+/** Returns the indexes of the `students` who would display like another, or like an existing one. */
+export function findNamesakeIndexes(
+  students: readonly RosterName[],
+  existingStudents: readonly RosterName[] = [],
+): number[] {
+  const groups = groupByName([...students, ...existingStudents]);
+  return students.flatMap((student, index) =>
+    (groups.get(getNameKey(student))?.length ?? 0) > 1 ? [index] : [],
+  );
+}
+
+/**
+ * Returns the `students` who are not yet in the class. Each existing student accounts for one
+ * imported namesake, preferably one with the same sex and birth year.
+ */
+export function findNewStudents<Student extends RosterIdentity>(
+  students: readonly Student[],
+  existingStudents: readonly RosterIdentity[],
+): Student[] {
+  const unmatchedGroups = groupByName(existingStudents);
+  const consumeMatch = (
+    student: Student,
+    isMatch: (existing: RosterIdentity) => boolean,
+  ): boolean => {
+    const group = unmatchedGroups.get(getNameKey(student)) ?? [];
+    const index = group.findIndex(isMatch);
+    if (index >= 0) group.splice(index, 1);
+    return index >= 0;
+  };
+  return students
+    .filter(
+      (student) => !consumeMatch(student, (existing) => hasCompatibleDetails(student, existing)),
+    )
+    .filter((student) => !consumeMatch(student, () => true));
+}
+
+/**
+ * Returns, for each of `students`, the `earlierStudents` who may be the same person, in their given
+ * order: same displayed name, and no conflict in sex or birth year. The teacher confirms the match.
+ */
+export function matchEarlierStudents<EarlierStudent extends RosterIdentity>(
+  students: readonly RosterIdentity[],
+  earlierStudents: readonly EarlierStudent[],
+): EarlierStudent[][] {
+  const groups = groupByName(earlierStudents);
+  return students.map((student) =>
+    (groups.get(getNameKey(student)) ?? []).filter((earlier) =>
+      hasCompatibleDetails(student, earlier),
+    ),
+  );
+}
