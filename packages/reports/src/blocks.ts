@@ -1,5 +1,6 @@
 import { escapeHtml, formatCell } from './format';
 import { renderLineChart } from './lineChart';
+import { advanceCursor, MAX_LISTS_PER_ROW, type PageCursor } from './pagination';
 import { renderTable } from './table';
 import type {
   ReportBlock,
@@ -9,7 +10,6 @@ import type {
   ReportMetric,
 } from './types';
 
-const MAX_LISTS_PER_ROW = 4;
 const CHECK_MARK =
   '<svg viewBox="0 0 12 12" fill="none" stroke="#000" stroke-width="1.7">' +
   '<path d="M2.4 6.3l2.4 2.5 4.8-5.6"/></svg>';
@@ -48,12 +48,14 @@ function renderLabels(labels: string[]): string {
   return labels.map((label) => `<div>${escapeHtml(label)}</div>`).join('');
 }
 
-/** Returns the block's HTML. `contentWidth` is the available width in points. */
+/** Returns the block's HTML and moves `cursor` past it. */
 export function renderBlock(
   block: ReportBlock,
   language: ReportLanguage,
-  contentWidth: number,
+  cursor: PageCursor,
 ): string {
+  if (block.type === 'table') return renderTable(block, language, cursor);
+  advanceCursor(cursor, block);
   switch (block.type) {
     case 'heading':
       return `<h2>${escapeHtml(block.text)}</h2>`;
@@ -71,9 +73,7 @@ export function renderBlock(
       return `<div class="fields">${renderLabels(block.labels)}</div>`;
     case 'signatures':
       return `<div class="signatures">${renderLabels(block.labels)}</div>`;
-    case 'table':
-      return renderTable(block, language, contentWidth);
     case 'lineChart':
-      return renderLineChart(block, language, contentWidth);
+      return renderLineChart(block, language, cursor.contentWidth);
   }
 }

@@ -37,6 +37,18 @@ describe('a printed report', () => {
     for (const text of pageTexts) expect(text).toContain('Rang Prénom Essai 1');
   });
 
+  it('repeats the table header in an engine that enlarges text and repeats no thead', async () => {
+    const table = createClassTable(1);
+    const report = createReport([
+      { type: 'metrics', items: [{ label: 'VMA', value: 12 }] },
+      { ...table, rows: [...table.rows, ...table.rows, ...table.rows] },
+    ]);
+    const webKitStyle = '<style>body { zoom: 1.066 } thead { display: table-row-group }</style>';
+    const { pageTexts } = await readPdf(await renderPdf(renderReportHtml(report) + webKitStyle));
+    expect(pageTexts).toHaveLength(3);
+    for (const text of pageTexts) expect(text).toContain('Rang Prénom Essai 1');
+  });
+
   it('keeps all lines of a row on one page', async () => {
     const rows = STUDENT_NAMES.map((_, index) => [`start${index}\na\nb\nc\nd\nend${index}`]);
     const { pageTexts } = await printReport(

@@ -1,6 +1,7 @@
 import { renderBlock } from './blocks';
 import { escapeHtml } from './format';
-import { getContentWidth, getPageSize } from './page';
+import { getPageSize } from './page';
+import { createPageCursor } from './pagination';
 import { renderStylesheet } from './stylesheet';
 import type { Report, ReportSection } from './types';
 
@@ -13,8 +14,8 @@ function renderSection(section: ReportSection, report: Report): string {
   const title = section.title ?? report.title;
   const subtitle = section.subtitle ?? report.subtitle;
   const subtitleHtml = subtitle ? `<p class="subtitle">${escapeHtml(subtitle)}</p>` : '';
-  const contentWidth = getContentWidth(report);
-  const blocks = section.blocks.map((block) => renderBlock(block, report.language, contentWidth));
+  const cursor = createPageCursor(report, title, subtitle);
+  const blocks = section.blocks.map((block) => renderBlock(block, report.language, cursor));
   return (
     `<section><header><div><h1>${escapeHtml(title)}</h1>${subtitleHtml}</div>${BRAND_MARK}</header>` +
     `${blocks.join('')}</section>`

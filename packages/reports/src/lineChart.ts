@@ -1,7 +1,7 @@
 import { escapeHtml, formatCell } from './format';
+import { CHART_HEIGHT } from './pagination';
 import type { ReportChartPoint, ReportLanguage, ReportLineChart } from './types';
 
-const HEIGHT = 150;
 const PLOT_TOP = 14;
 const PLOT_BOTTOM = 130;
 const PLOT_LEFT = 30;
@@ -91,7 +91,7 @@ export function renderLineChart(
     );
   });
   return (
-    `<figure><h3>${escapeHtml(chart.title)}</h3><svg viewBox="0 0 ${width} ${HEIGHT}">` +
+    `<figure><h3>${escapeHtml(chart.title)}</h3><svg viewBox="0 0 ${width} ${CHART_HEIGHT}">` +
     `${grid.join('')}${references.join('')}<polyline points="${coordinates.join(' ')}"/>` +
     `${markers.join('')}</svg></figure>`
   );

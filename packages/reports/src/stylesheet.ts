@@ -1,4 +1,5 @@
 import { PAGE_MARGINS, type PageSize } from './page';
+import { BLOCK_GAP } from './pagination';
 import { CELL_PADDING } from './tableLayout';
 
 // Shapes are borders and strokes, because web views omit backgrounds when they print.
@@ -11,7 +12,7 @@ body {
 }
 ul { list-style: none; }
 section + section { break-before: page; }
-section > * + * { margin-top: 12pt; }
+section > * + * { margin-top: ${BLOCK_GAP}pt; }
 header, tr, li, figure, .metrics, .lists, .fields, .signatures { break-inside: avoid; }
 
 header {
@@ -28,8 +29,8 @@ h3 { font-size: 10pt; }
 .paragraph, td { white-space: pre-line; }
 
 table { width: 100%; table-layout: fixed; border-collapse: collapse; }
-table + table { margin-top: 20pt; }
-th, td { padding: 1.8pt ${CELL_PADDING}pt; line-height: 1.2; }
+table[data-new-page] { break-inside: avoid; }
+th, td { padding: 1.6pt ${CELL_PADDING}pt; line-height: 1.2; }
 th { font-size: 0.9em; vertical-align: bottom; padding-bottom: 3.5pt; border-bottom: 0.75pt solid; }
 td { vertical-align: top; border-bottom: 0.5pt solid #ccc; }
 .tall { width: calc(100% - 1pt); }

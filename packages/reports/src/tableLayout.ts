@@ -22,6 +22,8 @@ const CHARACTER_WIDTH_RATIO = 0.62;
 const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 18;
 const MAX_PREFERRED_LENGTH = 45;
+/** An empty column is filled in by hand, and gets the same width as its empty neighbors. */
+const EMPTY_COLUMN_LENGTH = 18;
 
 function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
@@ -40,6 +42,7 @@ export function measureColumn(label: string, texts: string[]): ColumnLengths {
     if (text.length > textLength) textLength = text.length;
   }
   const minimum = Math.min(wordLength, MAX_WORD_LENGTH);
+  if (textLength === 0) return { minimum, preferred: EMPTY_COLUMN_LENGTH };
   return { minimum, preferred: Math.max(minimum, Math.min(textLength, MAX_PREFERRED_LENGTH)) };
 }
 
