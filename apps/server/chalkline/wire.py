@@ -17,6 +17,10 @@ class WireModel(BaseModel):
     )
 
 
+class ResponseModel(WireModel, validate_by_name=True):
+    """A body that only the server constructs, by field name."""
+
+
 def format_timestamp(value: datetime) -> str:
     """Format a naive UTC `value` as JavaScript's Date.toISOString does."""
     return value.isoformat(timespec="milliseconds") + "Z"

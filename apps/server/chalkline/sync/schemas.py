@@ -1,9 +1,10 @@
 """Request and response bodies of push and pull."""
 
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal
 
-from pydantic import AfterValidator, BaseModel, Field, WrapValidator
+from pydantic import AfterValidator, BaseModel, Field, WrapValidator, field_validator
 
+from chalkline.errors import ApiError
 from chalkline.sync.rows import Row, TableName
 from chalkline.wire import OpaqueId, Timestamp, WireModel, parse_timestamp
 
@@ -18,7 +19,7 @@ PushStatus = Literal["applied", "superseded", "conflict", "rejected"]
 DeferValidation = WrapValidator(lambda value, _handler: value)
 
 
-class PushItem(WireModel):
+class PushItem(WireModel, extra="ignore"):
     """`row` is the whole row of `table`, for both operations."""
 
     id: OpaqueId
@@ -34,6 +35,13 @@ class PushRequest(WireModel, extra="ignore"):
     items: list[Annotated[PushItem, DeferValidation]] = Field(
         json_schema_extra={"maxItems": MAX_PUSH_ITEMS}
     )
+
+    @field_validator("items", mode="before")
+    @classmethod
+    def check_item_count(cls, items: Any) -> Any:
+        if isinstance(items, list) and len(items) > MAX_PUSH_ITEMS:
+            raise ApiError(413, "too_many_items", f"items: more than {MAX_PUSH_ITEMS}")
+        return items
 
 
 class PushItemError(WireModel):

@@ -1,0 +1,1 @@
+"""Export of all the data of one teacher as a ZIP archive."""

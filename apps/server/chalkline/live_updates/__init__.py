@@ -1,0 +1,1 @@
+"""Socket.IO events that tell the other devices of a teacher to pull."""
