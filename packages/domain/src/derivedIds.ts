@@ -1,0 +1,15 @@
+import { v5 as generateUuidV5 } from 'uuid';
+
+// Stored rows depend on these derivations: two devices must compute the same id for the same keys.
+
+export function deriveResultId(toolInstanceId: string, studentId: string): string {
+  return generateUuidV5(`result:${toolInstanceId}`, studentId);
+}
+
+export function deriveSummaryId(sessionId: string, studentId: string): string {
+  return generateUuidV5(`summary:${sessionId}`, studentId);
+}
+
+export function deriveSwimStepId(studentId: string, stepNo: number): string {
+  return generateUuidV5(`swimStep:${stepNo}`, studentId);
+}

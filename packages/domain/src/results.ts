@@ -1,0 +1,21 @@
+import type { ResultRow } from '@chalkline/api';
+
+export type ResultTool = ResultRow['tool'];
+export type ResultOf<Tool extends ResultTool> = Extract<ResultRow, { tool: Tool }>;
+
+export function filterResults<Tool extends ResultTool>(
+  results: readonly ResultRow[],
+  tool: Tool,
+): ResultOf<Tool>[] {
+  return results.filter((result): result is ResultOf<Tool> => result.tool === tool);
+}
+
+/** Returns a copy of `rows`, oldest first. The id breaks ties, so that every device agrees. */
+export function sortByCreation<Row extends { id: string; createdAt: string }>(
+  rows: readonly Row[],
+): Row[] {
+  return [...rows].sort(
+    (left, right) =>
+      Date.parse(left.createdAt) - Date.parse(right.createdAt) || (left.id < right.id ? -1 : 1),
+  );
+}

@@ -1,0 +1,34 @@
+import type { TimerState } from '@chalkline/api';
+import { toTimestamp } from './calendarDate';
+
+export type TimerStatus = 'idle' | 'running' | 'paused' | 'ended';
+
+export function getTimerStatus(timerState: TimerState | null | undefined): TimerStatus {
+  if (!timerState) return 'idle';
+  if (timerState.endedAt) return 'ended';
+  return timerState.pausedAt ? 'paused' : 'running';
+}
+
+/** Negative during a lead-in, when `startedAt` lies in the future. */
+export function getElapsedMs(timerState: TimerState, nowMs: number): number {
+  const stoppedAt = timerState.pausedAt ?? timerState.endedAt;
+  return (stoppedAt ? Date.parse(stoppedAt) : nowMs) - Date.parse(timerState.startedAt);
+}
+
+/** Returns a running timer whose elapsed time is 0 at `startMs`. */
+export function startTimer(startMs: number): TimerState {
+  return { startedAt: toTimestamp(startMs) };
+}
+
+export function pauseTimer(timerState: TimerState, nowMs: number): TimerState {
+  if (getTimerStatus(timerState) !== 'running') return timerState;
+  return { ...timerState, pausedAt: toTimestamp(nowMs) };
+}
+
+export function resumeTimer(timerState: TimerState, nowMs: number): TimerState {
+  return startTimer(nowMs - getElapsedMs(timerState, nowMs));
+}
+
+export function endTimer(timerState: TimerState, nowMs: number): TimerState {
+  return { ...timerState, endedAt: timerState.endedAt ?? toTimestamp(nowMs) };
+}
