@@ -1,0 +1,3 @@
+export { ParticipantPicker } from './ParticipantPicker';
+export { StudentGrid, useTileSize } from './StudentGrid';
+export { StudentTile } from './StudentTile';

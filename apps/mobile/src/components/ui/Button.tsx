@@ -1,0 +1,96 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { getTint, radius, sizes, spacing, useTheme, type ColorName } from '@/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link';
+
+const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
+  primary: 'onAccentFill',
+  secondary: 'text',
+  danger: 'danger',
+  link: 'accent',
+};
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  accessibilityLabel?: string;
+  disabled?: boolean;
+  isLoading?: boolean;
+  isCompact?: boolean;
+  /** Shares the width of the enclosing row. */
+  fill?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  accessibilityLabel,
+  disabled,
+  isLoading,
+  isCompact,
+  fill,
+}: ButtonProps): ReactElement {
+  const theme = useTheme();
+  const { colors } = theme;
+  const backgrounds: Record<ButtonVariant, string | undefined> = {
+    primary: colors.accentFill,
+    secondary: colors.control,
+    danger: getTint(theme, colors.danger).backgroundColor,
+    link: undefined,
+  };
+  const labelColor = LABEL_COLORS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        { backgroundColor: backgrounds[variant] },
+        isCompact && styles.compact,
+        variant === 'link' && styles.link,
+        fill && styles.fill,
+        disabled && styles.disabled,
+      ]}
+    >
+      {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
+      {icon && !isLoading && <Icon name={icon} size={20} color={labelColor} />}
+      <Text
+        variant="strong"
+        color={labelColor}
+        align="center"
+        numberOfLines={2}
+        style={[styles.label, !isCompact && variant !== 'link' && styles.largeLabel]}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  compact: { minHeight: sizes.target },
+  link: { minHeight: sizes.target, minWidth: sizes.target, paddingHorizontal: 0, gap: spacing.xs },
+  fill: { flex: 1 },
+  disabled: { opacity: 0.4 },
+  label: { flexShrink: 1 },
+  largeLabel: { fontSize: 16 },
+});

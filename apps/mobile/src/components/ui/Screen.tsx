@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
+import { createThemedStyles, sizes, spacing } from '@/theme';
+import { Row } from './Flex';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
+const STACK_EDGES: Edge[] = [...TAB_EDGES, 'bottom'];
+
+export interface ScreenProps extends Partial<ScreenHeaderProps> {
+  children: ReactNode;
+  /** Buttons pinned in one row above the safe area and the keyboard. */
+  footer?: ReactNode;
+  /** False when the content fills the height and scrolls by itself. */
+  isScrollable?: boolean;
+  /** Uses a tablet's whole width, for grids and tables. */
+  isWide?: boolean;
+}
+
+export function Screen({
+  children,
+  footer,
+  isScrollable = true,
+  isWide,
+  title,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const column = [styles.column, !isWide && styles.narrow];
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <SafeAreaView edges={headerProps.isTab ? TAB_EDGES : STACK_EDGES} style={styles.fill}>
+        {title !== undefined && (
+          <View style={[column, styles.header]}>
+            <ScreenHeader title={title} {...headerProps} />
+          </View>
+        )}
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[column, styles.scrollContent]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[column, styles.fixedContent, !footer && styles.bottomPadding]}>
+            {children}
+          </View>
+        )}
+        {footer && (
+          <Row align="stretch" style={[column, styles.footer]}>
+            {footer}
+          </Row>
+        )}
+      </SafeAreaView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  fill: { flex: 1 },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
+  narrow: { maxWidth: sizes.contentMaxWidth },
+  header: { paddingVertical: spacing.md },
+  scrollContent: { flexGrow: 1, gap: spacing.md, paddingBottom: spacing.lg },
+  fixedContent: { flex: 1, gap: spacing.md },
+  bottomPadding: { paddingBottom: spacing.md },
+  footer: { paddingVertical: spacing.md },
+}));

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useLocale } from '@/hooks/useLocale';
+import { Column, Row } from './Flex';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  overline?: string;
+  /** IconButtons or a Badge, at the trailing edge. */
+  actions?: ReactNode;
+  /** A tab's screen has a large title and no back button. */
+  isTab?: boolean;
+  onBack?: () => void;
+}
+
+/** Pops the current screen, or opens Classes when a deep link left no history. */
+export function navigateBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function ScreenHeader({
+  title,
+  overline,
+  actions,
+  isTab,
+  onBack = navigateBack,
+}: ScreenHeaderProps): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Row gap="md">
+      {!isTab && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
+      <Column gap="none" fill>
+        {overline ? (
+          <Text variant="overline" color="textSecondary" numberOfLines={1}>
+            {overline}
+          </Text>
+        ) : null}
+        <Text role="heading" variant={isTab ? 'largeTitle' : 'title'} numberOfLines={1}>
+          {title}
+        </Text>
+      </Column>
+      {actions && <Row>{actions}</Row>}
+    </Row>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { typography, useTheme, type ColorName } from '@/theme';
+
+export const MAX_FONT_SCALE = 1.5;
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: ColorName;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...props}
+      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+    />
+  );
+}

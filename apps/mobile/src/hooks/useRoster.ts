@@ -1,0 +1,41 @@
+import type { ExemptionRow, StudentRow } from '@chalkline/api';
+import { compareNames, formatStudentName, getAttendance, type Attendance } from '@chalkline/domain';
+import { useMemo } from 'react';
+import { useChildRows, useClassRows } from './useRows';
+
+export interface RosterEntry extends Attendance {
+  student: StudentRow;
+  /** The display name, such as "Adam B.". */
+  name: string;
+}
+
+/** Lists `students` in alphabetical order with their attendance on `date`. */
+export function buildRoster(
+  students: readonly StudentRow[],
+  exemptions: readonly ExemptionRow[],
+  date: string,
+): RosterEntry[] {
+  return students
+    .map((student) => ({
+      student,
+      name: formatStudentName(student),
+      ...getAttendance(
+        exemptions.filter((exemption) => exemption.studentId === student.id),
+        date,
+      ),
+    }))
+    .sort(
+      (left, right) =>
+        compareNames(left.name, right.name) || (left.student.id < right.student.id ? -1 : 1),
+    );
+}
+
+export function useRoster(classId: string, date: string): RosterEntry[] {
+  const students = useChildRows('student', classId);
+  const exemptions = useClassRows('exemption', classId);
+  return useMemo(() => buildRoster(students, exemptions, date), [students, exemptions, date]);
+}
+
+export function filterPresent(roster: readonly RosterEntry[]): RosterEntry[] {
+  return roster.filter((entry) => entry.status === 'present');
+}

@@ -1,0 +1,4 @@
+export { classes } from './classes';
+export { common } from './common';
+export { scores } from './scores';
+export { tools } from './tools';
