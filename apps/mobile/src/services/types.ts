@@ -1,0 +1,45 @@
+import type { ApiClient } from '@chalkline/api';
+import type { Report } from '@chalkline/reports';
+import type { KeyValueStorage } from '@chalkline/sync';
+import type { ComponentType } from 'react';
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe: (listener: (isOnline: boolean) => void) => () => void;
+}
+
+export interface Printer {
+  /** Renders `report` to a PDF file and returns its URI. */
+  createPdf: (report: Report, fileName: string) => Promise<string>;
+  /** Resolves when printed or cancelled; rejects when no print service is available. */
+  printPdf: (uri: string) => Promise<void>;
+}
+
+export interface FileSharing {
+  /** Writes a temporary file and returns its URI. */
+  createTextFile: (text: string, fileName: string) => Promise<string>;
+  shareFile: (uri: string, mimeType: string) => Promise<void>;
+}
+
+export interface DatePickerProps {
+  label: string;
+  /** YYYY-MM-DD. */
+  value: string;
+  onSelect: (value: string) => void;
+  onCancel: () => void;
+}
+
+/** Everything that the app needs from the device and the network. */
+export interface Services {
+  api: ApiClient;
+  storage: KeyValueStorage;
+  /** Epoch milliseconds. */
+  getNow: () => number;
+  generateId: () => string;
+  network: NetworkMonitor;
+  triggerHaptic: () => void;
+  printer: Printer;
+  fileSharing: FileSharing;
+  /** Rendered by the sheet host while a date is being chosen. */
+  DatePicker: ComponentType<DatePickerProps>;
+}
