@@ -1,0 +1,12 @@
+import type { Services } from '@/services/types';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFileSharing, browserPrinter } from './documents';
+import { browserNetwork } from './network';
+
+/** Stand-ins for the device services that a browser cannot run. */
+export const browserServices: Partial<Services> = {
+  network: browserNetwork,
+  printer: browserPrinter,
+  fileSharing: browserFileSharing,
+  DatePicker: BrowserDatePicker,
+};

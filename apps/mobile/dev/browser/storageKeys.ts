@@ -1,0 +1,2 @@
+/** End-to-end tests set this localStorage key to reach a server of their own. */
+export const SERVER_URL_STORAGE_KEY = 'chalkline-dev/serverUrl';

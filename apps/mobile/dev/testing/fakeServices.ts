@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import type { ApiClient } from '@chalkline/api';
+import type { Report } from '@chalkline/reports';
+import { createMemoryStorage } from '@chalkline/sync/dev';
+import type { Services } from '@/services/types';
+import { BrowserDatePicker } from '../browser/BrowserDatePicker';
+
+export interface FakeServices extends Services {
+  /** Every report that was rendered to a PDF. */
+  createdReports: Report[];
+  /** The content of every text file that was created. */
+  createdTexts: string[];
+  setOnline: (isOnline: boolean) => void;
+}
+
+/** Time follows Jest's fake timers. */
+export function createFakeServices(api: ApiClient): FakeServices {
+  const createdReports: Report[] = [];
+  const createdTexts: string[] = [];
+  const networkListeners = new Set<(isOnline: boolean) => void>();
+  let isOnline = true;
+  return {
+    createdReports,
+    createdTexts,
+    setOnline(value) {
+      isOnline = value;
+      for (const listener of networkListeners) listener(value);
+    },
+    api,
+    storage: createMemoryStorage(),
+    getNow: () => Date.now(),
+    generateId: randomUUID,
+    network: {
+      subscribe(listener) {
+        networkListeners.add(listener);
+        listener(isOnline);
+        return () => networkListeners.delete(listener);
+      },
+    },
+    triggerHaptic: jest.fn(),
+    printer: {
+      createPdf: async (report, fileName) => {
+        createdReports.push(report);
+        return fileName;
+      },
+      printPdf: jest.fn(async () => {}),
+    },
+    fileSharing: {
+      createTextFile: async (text, fileName) => {
+        createdTexts.push(text);
+        return fileName;
+      },
+      shareFile: jest.fn(async () => {}),
+    },
+    DatePicker: BrowserDatePicker,
+  };
+}

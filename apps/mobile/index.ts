@@ -1,0 +1,7 @@
+import { registerApp } from '@/registerApp';
+import { createDeviceServices } from '@/services/device';
+
+const serverUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL must be set when the app is built');
+
+registerApp(createDeviceServices(serverUrl));

@@ -1,0 +1,1 @@
+export { ClassHomeScreen as default } from '@/features/classes/ClassHomeScreen';

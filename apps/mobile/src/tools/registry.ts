@@ -1,0 +1,18 @@
+import type { ResultTool } from '@chalkline/domain';
+import { scoresTool } from './scores';
+import type { ResultDefinition, ToolDefinition } from './types';
+
+/** The tool grid, in display order: timing tools, scoring tools, team tools. */
+export const TOOLS: readonly ToolDefinition[] = [scoresTool];
+
+export const RESULT_DEFINITIONS: readonly ResultDefinition[] = TOOLS.flatMap(
+  (tool) => tool.result ?? [],
+);
+
+export function findTool(toolId: string): ToolDefinition | undefined {
+  return TOOLS.find((tool) => tool.id === toolId);
+}
+
+export function findResultDefinition(tool: ResultTool): ResultDefinition | undefined {
+  return RESULT_DEFINITIONS.find((definition) => definition.tool === tool);
+}

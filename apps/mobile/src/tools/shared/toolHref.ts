@@ -1,0 +1,18 @@
+import type { ToolInstanceRow } from '@chalkline/api';
+import type { Href } from 'expo-router';
+
+/** Returns the route of `instance`. An id that has no row yet opens the tool's set-up. */
+export function getToolHref(
+  classId: string,
+  instance: Pick<ToolInstanceRow, 'id' | 'tool' | 'sessionId'>,
+): Href {
+  return {
+    pathname: '/classes/[classId]/tools/[toolId]',
+    params: {
+      classId,
+      toolId: instance.tool,
+      sessionId: instance.sessionId,
+      instanceId: instance.id,
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import type { TimerState, ToolInstanceRow } from '@chalkline/api';
+import {
+  deriveResultId,
+  toCalendarDate,
+  toTimestamp,
+  type ResultOf,
+  type ResultTool,
+} from '@chalkline/domain';
+import { selectRow, type RowChange } from '@chalkline/sync';
+import { useRecorder, type Recorder } from '@/hooks/useRecorder';
+import { useRuntime } from '@/hooks/useRuntime';
+import type { ToolContext } from '../types';
+
+interface InstanceFields<Instance extends ToolInstanceRow> {
+  settings: Instance['settings'];
+  /** Omitted, the stored timer is kept. */
+  timerState?: TimerState | null;
+}
+
+export interface ToolWriter<Instance extends ToolInstanceRow> {
+  /** Writes with a haptic and an entry for `<UndoButton scopeId={instanceId} />`. */
+  record: Recorder;
+  /** Writes without an undo entry. */
+  write: (changes: RowChange[]) => void;
+  buildInstanceChange: (fields: InstanceFields<Instance>) => RowChange;
+  /** Creates or replaces the student's Result of this instance. */
+  buildResultChange: <Tool extends ResultTool>(
+    studentId: string,
+    tool: Tool,
+    payload: ResultOf<Tool>['payload'],
+  ) => RowChange;
+  /** Returns no change when the student has no Result in this instance. */
+  buildResultDeletion: (studentId: string) => RowChange[];
+}
+
+/** Builds and writes a tool's rows. Each builder reads the store when it is called. */
+export function useToolWriter<Instance extends ToolInstanceRow>({
+  toolId,
+  instanceId,
+  session,
+}: ToolContext<Instance>): ToolWriter<Instance> {
+  const { services, store, syncEngine } = useRuntime();
+  const record = useRecorder(instanceId);
+
+  // A row entered after the lesson's day is dated from the lesson, to keep the timeline's order.
+  const getCreatedAt = (): string => {
+    const nowMs = services.getNow();
+    return toCalendarDate(nowMs) === session.date ? toTimestamp(nowMs) : session.startedAt;
+  };
+
+  return {
+    record,
+    write: (changes) => syncEngine.writeRows(changes),
+    buildInstanceChange: (fields) => {
+      const stored = selectRow(store.getState(), 'toolInstance', instanceId);
+      const row = {
+        id: instanceId,
+        sessionId: session.id,
+        tool: toolId,
+        createdAt: stored?.createdAt ?? toTimestamp(services.getNow()),
+        settings: fields.settings,
+        timerState:
+          fields.timerState === undefined ? (stored?.timerState ?? null) : fields.timerState,
+      };
+      return { table: 'toolInstance', row } as RowChange;
+    },
+    buildResultChange: (studentId, tool, payload) => {
+      const id = deriveResultId(instanceId, studentId);
+      const createdAt = selectRow(store.getState(), 'result', id)?.createdAt ?? getCreatedAt();
+      const row = {
+        id,
+        studentId,
+        sessionId: session.id,
+        toolInstanceId: instanceId,
+        tool,
+        payload,
+        createdAt,
+      };
+      return { table: 'result', row } as RowChange;
+    },
+    buildResultDeletion: (studentId) => {
+      const result = selectRow(store.getState(), 'result', deriveResultId(instanceId, studentId));
+      return result ? [{ table: 'result', row: { ...result, deleted: true } }] : [];
+    },
+  };
+}
