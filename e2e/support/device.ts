@@ -1,0 +1,86 @@
+import path from 'node:path';
+import { AxeBuilder } from '@axe-core/playwright';
+import { readPdf, type PdfContent } from '@chalkline/reports/dev';
+import { expect, test, type Locator, type Page } from '@playwright/test';
+import type { Language, Locale } from '../../apps/mobile/src/locales';
+
+const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
+const TRANSITION_DURATION_MS = 300;
+
+export interface DeviceOptions {
+  theme: 'dark' | 'light';
+  language: Language;
+}
+
+/** One installation of the app: a browser context with its own storage and connection. */
+export class Device {
+  constructor(
+    readonly page: Page,
+    /** Translates into this device's language. */
+    readonly t: Locale['t'],
+  ) {}
+
+  /** A string matches the whole accessible name. */
+  getControl(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button'): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  /** Ignores the screens below the current one. */
+  getText(text: string | RegExp): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  async tap(name: string | RegExp, role?: Parameters<Page['getByRole']>[0]): Promise<void> {
+    await this.getControl(name, role).click();
+  }
+
+  async fillField(label: string, text: string): Promise<void> {
+    await this.getControl(label, 'textbox').fill(text);
+  }
+
+  /** "." stands for the decimal separator of the device's language. */
+  async typeOnKeypad(text: string): Promise<void> {
+    for (const key of text) await this.tap(key === '.' ? /^[.,]$/ : key);
+  }
+
+  /** Waits for the class to appear on Classes, then opens it. */
+  async openClass(className = '5e B'): Promise<void> {
+    await this.page
+      .getByRole('button', { name: new RegExp(`^${className}`) })
+      .first()
+      .click();
+  }
+
+  async setOffline(isOffline: boolean): Promise<void> {
+    await this.page.context().setOffline(isOffline);
+  }
+
+  /** Runs `startPrinting` and returns the document that it sends to the printer, as a real PDF. */
+  async readPrintedPdf(
+    startPrinting: () => Promise<void>,
+    outputName?: string,
+  ): Promise<PdfContent> {
+    const [popup] = await Promise.all([this.page.waitForEvent('popup'), startPrinting()]);
+    await popup.waitForLoadState();
+    const outputPath =
+      outputName && path.join(SCREENSHOT_DIRECTORY, 'reports', `${outputName}.pdf`);
+    const bytes = await popup.pdf({ path: outputPath, preferCSSPageSize: true });
+    await popup.close();
+    return readPdf(bytes);
+  }
+
+  /** Saves screenshots/<variant>/<name>.png, and fails on a serious accessibility violation. */
+  async captureScreenshot(name: string): Promise<void> {
+    await this.page.waitForTimeout(TRANSITION_DURATION_MS);
+    const variant = test.info().project.name.replace('screenshots-', '');
+    await this.page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, variant, `${name}.png`) });
+    const { violations } = await new AxeBuilder({ page: this.page })
+      // Both rules concern a web page's title and keyboard scrolling, which a phone app lacks.
+      .disableRules(['document-title', 'scrollable-region-focusable'])
+      .analyze();
+    const seriousViolations = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0]?.failureSummary} ${nodes[0]?.html.slice(-160)}`);
+    expect.soft(seriousViolations, `axe violations in ${name}`).toEqual([]);
+  }
+}
