@@ -33,7 +33,7 @@ class DirectoryObjectStore:
         return url_for("download_object", signature=signature, _external=True)
 
     def register_download_route(self, app: Flask) -> None:
-        @app.get("/dev/objects/<signature>")
+        @app.route("/dev/objects/<signature>")
         def download_object(signature: str) -> Response:
             try:
                 key, filename, expiry_time = self._serializer.loads(signature)

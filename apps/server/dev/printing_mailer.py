@@ -26,7 +26,7 @@ class PrintingMailer:
     def register_inbox_route(self, app: Flask) -> None:
         """Serve the messages that this process sent to `?recipient=`, oldest first."""
 
-        @app.get("/dev/mail")
+        @app.route("/dev/mail")
         def list_messages() -> Response:
             recipient = request.args["recipient"].lower()
             return jsonify([asdict(sent) for sent in self._messages if sent.recipient == recipient])

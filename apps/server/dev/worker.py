@@ -15,8 +15,12 @@ from dev.printing_mailer import PrintingMailer
 def start_worker_thread(app: Flask) -> None:
     """Run the jobs of `app` in a daemon thread of this process."""
     celery: Celery = app.extensions["celery"]
-    worker = celery.WorkController(pool_cls="solo")
-    Thread(target=worker.start, daemon=True).start()
+
+    def run_jobs() -> None:
+        celery.set_current()
+        celery.WorkController(pool_cls="solo").start()
+
+    Thread(target=run_jobs, daemon=True).start()
 
 
 def is_redis_reachable(redis_url: str) -> bool:
