@@ -10,4 +10,5 @@ export * from './roster';
 export * from './scores';
 export * from './session';
 export * from './studentName';
+export * from './swimming';
 export * from './timerState';
