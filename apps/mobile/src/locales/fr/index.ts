@@ -1,4 +1,5 @@
 export { classes } from './classes';
 export { common } from './common';
 export { scores } from './scores';
+export { sync } from './sync';
 export { tools } from './tools';

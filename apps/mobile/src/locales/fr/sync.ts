@@ -1,0 +1,67 @@
+import type * as en from '../en';
+
+export const sync: typeof en.sync = {
+  title: 'Synchronisation',
+  syncNow: 'Synchroniser',
+  lastSync: 'Dernière synchro : {{date}}, {{time}}',
+  neverSynced: 'Pas encore de synchronisation',
+  badgeLabel: 'Synchronisation : {{status}}',
+  badge: {
+    review: 'À vérifier',
+    offline: 'Hors ligne',
+    syncing: 'Synchro…',
+    pending: 'En attente',
+    unreachable: 'Non synchro',
+    synced: 'À jour',
+  },
+  status: {
+    review: 'Des modifications attendent votre choix',
+    offline: 'Vous êtes hors ligne',
+    syncing: 'Synchronisation…',
+    pending: 'Des modifications attendent l’envoi',
+    unreachable: 'Le serveur ne répond pas',
+    synced: 'Tout est synchronisé',
+  },
+  pendingCount_one:
+    '{{count}} modification est enregistrée sur ce téléphone et sera envoyée dès que possible.',
+  pendingCount_other:
+    '{{count}} modifications sont enregistrées sur ce téléphone et seront envoyées dès que possible.',
+  review: 'Vérifier',
+  nothingToReviewTitle: 'Rien à vérifier',
+  nothingToReviewMessage:
+    'Si deux appareils modifient le même résultat, les deux versions sont conservées et vous choisissez ici.',
+  conflicts: {
+    title: 'Modifié sur deux appareils',
+    hint: 'Les deux versions sont conservées. Choisissez la bonne.',
+    current: 'Actuelle',
+    other: 'Autre version',
+    deleted: 'Supprimé',
+    keep: 'Garder celle-ci',
+  },
+  failed: {
+    title: 'Refusé par le serveur',
+    hint: 'Ces modifications n’existent que sur ce téléphone.',
+    unknownParent: 'L’élément auquel il est rattaché n’est pas sur le serveur.',
+    invalid: 'Le serveur a refusé l’une de ses valeurs.',
+    retry: 'Réessayer',
+    discard: 'Abandonner',
+    discardTitle: 'Abandonner cette modification ?',
+    discardMessage: '« {{name}} » revient à la version du serveur, ou disparaît s’il n’y en a pas.',
+  },
+  tables: {
+    class: 'Classe',
+    student: 'Élève',
+    exemption: 'Dispense',
+    session: 'Séance',
+    result: 'Résultat',
+    swimStep: 'Étape du savoir-nager',
+    toolInstance: 'Réglages d’un outil',
+    observationGrid: 'Fiche d’observation',
+    team: 'Équipe',
+    tournament: 'Tournoi',
+    match: 'Match',
+    orienteeringControl: 'Balise',
+    punch: 'Poinçon',
+    timerPreset: 'Minuteur enregistré',
+  },
+};
