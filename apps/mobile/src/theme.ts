@@ -26,6 +26,15 @@ const darkColors = {
   danger: '#fb7185',
   info: '#7dd3fc',
   team: '#c4b5fd',
+  // A bib colour is also the colour of its team's name, so each keeps a contrast ratio of 4.5.
+  redBib: '#fb7185',
+  blueBib: '#7dd3fc',
+  greenBib: '#4ade80',
+  yellowBib: '#facc15',
+  orangeBib: '#fb923c',
+  purpleBib: '#c4b5fd',
+  pinkBib: '#f9a8d4',
+  greyBib: '#d4d4d8',
 };
 
 export type ColorName = keyof typeof darkColors;
@@ -49,6 +58,14 @@ const lightColors: Colors = {
   danger: '#be123c',
   info: '#03659b',
   team: '#6d28d9',
+  redBib: '#c81e1e',
+  blueBib: '#1d4ed8',
+  greenBib: '#146c36',
+  yellowBib: '#7d6500',
+  orangeBib: '#b04400',
+  purpleBib: '#6d28d9',
+  pinkBib: '#be1879',
+  greyBib: '#52525b',
 };
 
 /** Colours of the logo and the illustrations, equal in both schemes. */

@@ -13,3 +13,8 @@ export function deriveSummaryId(sessionId: string, studentId: string): string {
 export function deriveSwimStepId(studentId: string, stepNo: number): string {
   return generateUuidV5(`swimStep:${stepNo}`, studentId);
 }
+
+/** `key` is the team's index in its set, or the id of the team or student that it copies. */
+export function deriveTeamId(toolInstanceId: string, key: string | number): string {
+  return generateUuidV5(`team:${key}`, toolInstanceId);
+}
