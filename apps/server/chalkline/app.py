@@ -1,6 +1,8 @@
 """The application factory."""
 
-from flask import Flask
+from typing import Any
+
+from flask import Flask, Request
 from flask_compress import Compress
 from flask_openapi import OpenAPI
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -25,6 +27,15 @@ from chalkline.sync import routes as sync_routes
 
 # The sync routes raise this limit for themselves.
 MAX_BODY_BYTES = 16 * 1024
+
+
+class SizeCheckedRequest(Request):
+    def get_data(self, *arguments: Any, **options: Any) -> Any:
+        data = super().get_data(*arguments, **options)
+        if self.content_length is None:
+            # Werkzeug truncates a chunked body at the limit, and raises 413 only on a further read.
+            self.stream.read(1)
+        return data
 
 
 def create_api() -> OpenAPI:
@@ -55,6 +66,7 @@ def create_app(settings: Settings, services: Services) -> Flask:
         COMPRESS_ALGORITHM="gzip",
         COMPRESS_LEVEL=3,
     )
+    app.request_class = SizeCheckedRequest
     app.extensions["services"] = services
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
 

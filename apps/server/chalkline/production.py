@@ -10,22 +10,25 @@ from chalkline.logs import configure_logging
 from chalkline.s3_object_store import S3ObjectStore
 from chalkline.services import Services
 from chalkline.settings import Settings
-from chalkline.smtp_mailer import SmtpMailer
+from chalkline.smtp_mailer import SmtpMailer, init_mail
 
 GC_ALLOCATION_THRESHOLD = 50_000
 
 
-def create_services(settings: Settings) -> Services:
-    return Services(
-        mailer=SmtpMailer(settings) if settings.mail_server else None,
+def create_production_app(settings: Settings) -> Flask:
+    services = Services(
+        mailer=SmtpMailer() if settings.mail_server else None,
         object_store=S3ObjectStore(settings) if settings.s3_endpoint_url else None,
     )
+    app = create_app(settings, services)
+    if settings.mail_server:
+        init_mail(app, settings)
+    return app
 
 
 def create_api_app() -> Flask:
     configure_logging()
-    settings = Settings()
-    app = create_app(settings, create_services(settings))
+    app = create_production_app(Settings())
     # A large push or pull allocates many short-lived containers: keep collections rare and small.
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)

@@ -3,6 +3,7 @@ import ssl
 from collections.abc import Iterator
 from contextlib import contextmanager
 
+from flask import Flask, current_app
 from flask_mail import Connection, Mail, Message
 
 from chalkline.errors import UnavailableError
@@ -30,22 +31,23 @@ class VerifiedConnection(Connection):
         return host
 
 
+def init_mail(app: Flask, settings: Settings) -> None:
+    if settings.mail_sender is None:
+        raise ValueError("MAIL_SERVER is set, so MAIL_SENDER is required")
+    app.config.update(
+        MAIL_SERVER=settings.mail_server,
+        MAIL_PORT=settings.mail_port,
+        MAIL_USE_TLS=settings.mail_security == "starttls",
+        MAIL_USE_SSL=settings.mail_security == "tls",
+        MAIL_USERNAME=settings.mail_username,
+        MAIL_PASSWORD=settings.mail_password.get_secret_value(),
+        MAIL_DEFAULT_SENDER=settings.mail_sender,
+    )
+    Mail(app)
+
+
 class SmtpMailer:
-    def __init__(self, settings: Settings) -> None:
-        if settings.mail_sender is None:
-            raise ValueError("MAIL_SERVER is set, so MAIL_SENDER is required")
-        self._sender = settings.mail_sender
-        self._mail = Mail()
-        self._mail.state = self._mail.init_mail(
-            {
-                "MAIL_SERVER": settings.mail_server,
-                "MAIL_PORT": settings.mail_port,
-                "MAIL_USE_TLS": settings.mail_security == "starttls",
-                "MAIL_USE_SSL": settings.mail_security == "tls",
-                "MAIL_USERNAME": settings.mail_username,
-                "MAIL_PASSWORD": settings.mail_password.get_secret_value(),
-            }
-        )
+    """Sends through the server that `init_mail` configured on the current application."""
 
     def check_connection(self) -> None:
         with self._connect():
@@ -53,12 +55,12 @@ class SmtpMailer:
 
     def send_message(self, recipient: str, subject: str, body: str) -> None:
         with self._connect() as connection:
-            connection.send(Message(subject, [recipient], body, sender=self._sender))
+            connection.send(Message(subject, [recipient], body))
 
     @contextmanager
     def _connect(self) -> Iterator[Connection]:
         try:
-            with VerifiedConnection(self._mail) as connection:
+            with VerifiedConnection(current_app.extensions["mail"]) as connection:
                 yield connection
         except OSError as error:
             log_exception("SMTP connection", error)

@@ -11,6 +11,8 @@ from dev.databases import create_temporary_database, delete_redis_keys, migrate_
 from tests.support.device import sign_up
 from tests.support.rows import build_class, build_student
 
+pytest_plugins = ["tests.support.fixtures"]
+
 SERVER_URL = os.environ.get("TEST_DATABASE_URL", "mysql://root@127.0.0.1:3306")
 REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/0")
 

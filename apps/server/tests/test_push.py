@@ -91,6 +91,13 @@ def test_deleted_defaults_to_false(phone):
     assert phone.pull_row("class", row)["deleted"] is False
 
 
+def test_a_swim_step_with_no_id_is_identified_by_student_and_step(phone, student):
+    step = {"studentId": student["id"], "stepNo": 1}
+    phone.upsert("swimStep", edit_row(step, 10))
+    phone.upsert("swimStep", edit_row(step, 11, validatedAt="2027-01-11"))
+    assert [row["validatedAt"] for row in phone.pull_rows("swimStep")] == ["2027-01-11"]
+
+
 @pytest.mark.parametrize(
     "item_fields",
     [

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from typing import Any
+from uuid import UUID, uuid5
 
 from pydantic import TypeAdapter, ValidationError
 from pydantic_core import PydanticSerializationError, to_json
@@ -35,6 +36,12 @@ class InvalidItem:
     row_id: str | None = None
 
 
+def derive_swim_step_id(row: WireRow) -> str:
+    """Derive the id from the student and the step, as the app does."""
+    student_id = row_id_adapter.validate_python(row.get("studentId"))
+    return str(uuid5(UUID(student_id), f"swimStep:{row.get('stepNo')}"))
+
+
 def validate_item(data: dict[str, Any]) -> ValidItem:
     item = PushItem.model_validate(data)
     row = data["row"]
@@ -47,6 +54,8 @@ def validate_item(data: dict[str, Any]) -> ValidItem:
         row.pop(field_name, None)
     if item.op == "delete":
         row["deleted"] = True
+    if item.table == "swimStep" and "id" not in row:
+        row["id"] = derive_swim_step_id(row)
     table = TABLES[item.table]
     return ValidItem(item.id, table, table.parse_row(row), item.base_updated_at)
 
