@@ -1,10 +1,13 @@
 """Base model and scalar types of every request and response body."""
 
+import re
 from datetime import UTC, date, datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstraints
 from pydantic.alias_generators import to_camel
+
+NORMALIZED_TIMESTAMP = re.compile(r"\d{4}-\d\d-\d\dT([01]\d|2[0-3]):\d\d:\d\d\.\d{3}Z", re.ASCII)
 
 
 class WireModel(BaseModel):
@@ -38,6 +41,9 @@ def parse_timestamp(text: str) -> datetime:
 
 
 def normalize_timestamp(text: str) -> str:
+    if NORMALIZED_TIMESTAMP.fullmatch(text):
+        datetime.fromisoformat(text)  # Raises ValueError for a day that does not exist.
+        return text
     return format_timestamp(parse_timestamp(text))
 
 

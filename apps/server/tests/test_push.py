@@ -112,6 +112,7 @@ def test_a_swim_step_with_no_id_is_identified_by_student_and_step(phone, student
         {"row": build_class(name="lone surrogate \ud800")},
         {"row": build_class(unknownField=1)},
         {"row": build_class(updatedAt="2027-01-11T09:00:00")},
+        {"row": build_class(updatedAt="2027-02-30T09:00:00.000Z")},
         {"row": build_class(updatedAt="0001-01-01T00:00:00+01:00")},
     ],
 )

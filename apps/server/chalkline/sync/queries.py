@@ -18,9 +18,9 @@ STREAMED_BATCH_SIZE = 1000
 def select_versions(table: SyncTable, teacher_id: str, ids: Collection[str]) -> dict[str, Version]:
     columns = table.sql.c
     records = db.session.execute(
-        select(*table.columns, columns.device_id).where(
-            columns.teacher_id == teacher_id, columns.id.in_(ids)
-        )
+        select(*table.columns, columns.device_id)
+        .with_hint(table.sql, "FORCE INDEX (PRIMARY)")
+        .where(columns.teacher_id == teacher_id, columns.id.in_(ids))
     )
     versions = (
         Version(dict(zip(table.field_names, record, strict=False)), record[-1])
