@@ -1,4 +1,4 @@
-import { addDays, formatISO, parseISO } from 'date-fns';
+import { addDays, addYears, differenceInCalendarDays, formatISO, parseISO } from 'date-fns';
 
 /** Returns the YYYY-MM-DD date of `instant` in the device's time zone. */
 export function toCalendarDate(instant: number | Date): string {
@@ -14,6 +14,11 @@ export function addCalendarDays(calendarDate: string, dayCount: number): string 
   return toCalendarDate(addDays(parseDate(calendarDate), dayCount));
 }
 
+/** Counts the days from `fromDate` to `toDate`, both included. */
+export function countCalendarDays(fromDate: string, toDate: string): number {
+  return differenceInCalendarDays(parseDate(toDate), parseDate(fromDate)) + 1;
+}
+
 export function toTimestamp(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
@@ -25,4 +30,11 @@ export function getSchoolYear(calendarDate: string): string {
   const [year = 0, month = 0] = calendarDate.split('-').map(Number);
   const startYear = month >= SCHOOL_YEAR_START_MONTH ? year : year - 1;
   return `${startYear}–${String(startYear + 1).slice(-2)}`;
+}
+
+/** Returns the school year of `calendarDate`, between the previous one and the next. */
+export function listAdjacentSchoolYears(calendarDate: string): string[] {
+  return [-1, 0, 1].map((offset) =>
+    getSchoolYear(toCalendarDate(addYears(parseDate(calendarDate), offset))),
+  );
 }

@@ -1,4 +1,4 @@
-interface StudentName {
+export interface StudentName {
   firstName: string;
   lastInitial: string;
 }

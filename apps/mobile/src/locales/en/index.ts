@@ -1,6 +1,10 @@
+export { attendance } from './attendance';
 export { classes } from './classes';
 export { common } from './common';
 export { savedTeams } from './savedTeams';
 export { scores } from './scores';
+export { sessions } from './sessions';
+export { students } from './students';
+export { summary } from './summary';
 export { sync } from './sync';
 export { tools } from './tools';
