@@ -56,8 +56,15 @@ export function createClassTable(resultColumnCount: number): ReportTable {
 export function createCertificateSection(studentName: string): ReportSection {
   return {
     title: 'Attestation du savoir-nager en sécurité',
-    subtitle: `${studentName} · 6e A`,
+    subtitle: '6e A · 2026–27',
+    layout: 'certificate',
     blocks: [
+      {
+        type: 'recipient',
+        introduction: 'Décernée à',
+        name: studentName,
+        statement: 'qui a validé les dix étapes du parcours aquatique le 12 janvier 2027',
+      },
       { type: 'badge', text: 'VALIDÉ' },
       { type: 'fields', labels: ['Nom et prénom', 'Date de naissance', 'Établissement', 'Date'] },
       { type: 'heading', text: 'Parcours' },

@@ -1,3 +1,4 @@
+import { renderRecipient } from './certificate';
 import { escapeHtml, formatCell } from './format';
 import { renderLineChart } from './lineChart';
 import { advanceCursor, MAX_LISTS_PER_ROW, type PageCursor } from './pagination';
@@ -63,6 +64,8 @@ export function renderBlock(
       return `<p class="paragraph">${escapeHtml(block.text)}</p>`;
     case 'badge':
       return `<p class="badge">${CHECK_MARK}${escapeHtml(block.text)}</p>`;
+    case 'recipient':
+      return renderRecipient(block);
     case 'metrics':
       return `<dl class="metrics">${block.items.map((item) => renderMetric(item, language)).join('')}</dl>`;
     case 'lists':

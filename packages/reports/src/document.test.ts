@@ -70,6 +70,13 @@ describe('a printed report', () => {
       expect.stringContaining(MARKUP_NAME),
     ]);
   });
+
+  it('fits a certificate on one page in an engine that enlarges text', async () => {
+    const report = createReport([], { sections: [createCertificateSection(LONG_NAME)] });
+    const webKitStyle = '<style>body { zoom: 1.066 } .certificate { min-height: 0 }</style>';
+    const { pageCount } = await readPdf(await renderPdf(renderReportHtml(report) + webKitStyle));
+    expect(pageCount).toBe(1);
+  });
 });
 
 describe('renderReportHtml', () => {
@@ -87,6 +94,7 @@ describe('renderReportHtml', () => {
         { type: 'heading', text },
         { type: 'paragraph', text },
         { type: 'badge', text },
+        { type: 'recipient', introduction: text, name: text, statement: text },
         { type: 'metrics', items: [{ label: text, value: text, unit: text }] },
         { type: 'lists', lists: [{ title: text, items: [text] }] },
         { type: 'checklist', items: [{ label: text, isChecked: true, detail: text }] },

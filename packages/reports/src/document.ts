@@ -1,4 +1,5 @@
 import { renderBlock } from './blocks';
+import { CERTIFICATE_SEAL } from './certificate';
 import { escapeHtml } from './format';
 import { getPageSize } from './page';
 import { createPageCursor } from './pagination';
@@ -16,10 +17,11 @@ function renderSection(section: ReportSection, report: Report): string {
   const subtitleHtml = subtitle ? `<p class="subtitle">${escapeHtml(subtitle)}</p>` : '';
   const cursor = createPageCursor(report, title, subtitle);
   const blocks = section.blocks.map((block) => renderBlock(block, report.language, cursor));
-  return (
-    `<section><header><div><h1>${escapeHtml(title)}</h1>${subtitleHtml}</div>${BRAND_MARK}</header>` +
-    `${blocks.join('')}</section>`
-  );
+  const heading = `<h1>${escapeHtml(title)}</h1>${subtitleHtml}`;
+  if (section.layout === 'certificate') {
+    return `<section class="certificate"><header>${CERTIFICATE_SEAL}${heading}</header>${blocks.join('')}</section>`;
+  }
+  return `<section><header><div>${heading}</div>${BRAND_MARK}</header>${blocks.join('')}</section>`;
 }
 
 /** Returns a self-contained HTML document: no script, and no font or image to load. */

@@ -57,6 +57,8 @@ function estimateBlockHeight(block: Exclude<ReportBlock, ReportTable>, width: nu
       return 13 * estimateLineCount(block.text, 10, width);
     case 'badge':
       return 32;
+    case 'recipient':
+      return 34 + 30 * estimateLineCount(block.name, 26, width);
     case 'metrics':
       return 57 * Math.ceil(block.items.length / Math.floor(width / 98));
     case 'lists': {

@@ -1,3 +1,4 @@
+import { CERTIFICATE_RULES } from './certificate';
 import { PAGE_MARGINS, type PageSize } from './page';
 import { BLOCK_GAP } from './pagination';
 import { CELL_PADDING } from './tableLayout';
@@ -83,5 +84,5 @@ figure polyline { fill: none; stroke: #000; stroke-width: 1.3; stroke-linejoin: 
 export function renderStylesheet({ width, height }: PageSize): string {
   const { top, right, bottom, left } = PAGE_MARGINS;
   const margin = `${top}pt ${right}pt ${bottom}pt ${left}pt`;
-  return `@page { size: ${width}pt ${height}pt; margin: ${margin}; }${CONTENT_RULES}`;
+  return `@page { size: ${width}pt ${height}pt; margin: ${margin}; }${CONTENT_RULES}${CERTIFICATE_RULES}`;
 }

@@ -14,6 +14,8 @@ export type ReportLanguage = 'en' | 'fr';
 export interface ReportSection {
   title?: string;
   subtitle?: string;
+  /** `certificate` frames the section and centres its heading. Its blocks must fit on one page. */
+  layout?: 'standard' | 'certificate';
   blocks: ReportBlock[];
 }
 
@@ -21,6 +23,7 @@ export type ReportBlock =
   | { type: 'heading'; text: string }
   | { type: 'paragraph'; text: string }
   | { type: 'badge'; text: string }
+  | { type: 'recipient'; introduction: string; name: string; statement: string }
   | { type: 'metrics'; items: ReportMetric[] }
   | { type: 'lists'; lists: ReportList[] }
   | { type: 'checklist'; items: ReportChecklistItem[] }
