@@ -18,3 +18,7 @@ export function deriveSwimStepId(studentId: string, stepNo: number): string {
 export function deriveTeamId(toolInstanceId: string, key: string | number): string {
   return generateUuidV5(`team:${key}`, toolInstanceId);
 }
+
+export function deriveObservationGridId(toolInstanceId: string): string {
+  return generateUuidV5('observationGrid', toolInstanceId);
+}

@@ -1,4 +1,4 @@
-import type { SwimStepRow } from '@chalkline/api';
+import type { Schemas, SwimStepRow } from '@chalkline/api';
 
 export const SWIM_STEP_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10] as const;
 export const SWIM_STEP_COUNT = SWIM_STEP_NUMBERS.length;
@@ -24,4 +24,18 @@ export function countValidatedSteps(swimSteps: readonly SwimStep[]): number {
 export function getCertificateDate(swimSteps: readonly SwimStep[]): string | null {
   const dates = SWIM_STEP_NUMBERS.flatMap((stepNo) => getStepDate(swimSteps, stepNo) ?? []);
   return dates.length === SWIM_STEP_COUNT ? (dates.sort().at(-1) ?? null) : null;
+}
+
+/** Returns null if the student had no validated step on `sessionDate`. */
+export function buildSwimPayload(
+  swimSteps: readonly SwimStep[],
+  sessionDate: string,
+): Schemas['SwimPayload'] | null {
+  const validatedSteps = listValidatedSteps(
+    swimSteps.filter((step) => step.validatedAt && step.validatedAt <= sessionDate),
+  );
+  const sessionSteps = listValidatedSteps(
+    swimSteps.filter((step) => step.validatedAt === sessionDate),
+  );
+  return validatedSteps.length > 0 ? { validatedSteps, sessionSteps } : null;
 }

@@ -1,5 +1,7 @@
 from typing import Literal
 
+from pydantic import Field
+
 from chalkline.tools.base import BaseResultRow, BaseToolInstanceRow
 from chalkline.wire import Label, WireModel
 
@@ -9,12 +11,13 @@ class Impact(WireModel):
 
     zone: Literal["net", "middle", "baseline"]
     is_in: bool
-    x: float
-    y: float
+    x: float = Field(ge=0, le=1)
+    y: float = Field(ge=0, le=1)
 
 
 class ImpactPayload(WireModel):
-    impacts: list[Impact]
+    title: Label | None = None
+    impacts: list[Impact] = Field(max_length=500)
 
 
 class ImpactsSettings(WireModel):

@@ -20,11 +20,15 @@ class ObservationMark(WireModel):
 
 
 class ObservationPayload(WireModel):
+    """A criterion that was not observed has no entry in `marks`."""
+
+    title: Label | None = None
     mode: ObservationMode
     marks: list[ObservationMark]
 
 
 class ObservationSettings(WireModel):
+    title: Label | None = None
     mode: ObservationMode
     criteria: list[ObservationCriterion]
 

@@ -1,13 +1,21 @@
-from typing import Literal
+from typing import Annotated, Literal
+
+from pydantic import Field
 
 from chalkline.tools.base import BaseResultRow, BaseToolInstanceRow
-from chalkline.wire import Count, WireModel
+from chalkline.wire import WireModel
+
+SwimStepNumber = Annotated[int, Field(ge=1, le=10)]
 
 
 class SwimPayload(WireModel):
-    """The steps that the student had validated by the end of the session."""
+    """The steps that the student had validated by the end of the session.
 
-    validated_steps: list[Count]
+    `sessionSteps` is the subset that was validated on the session's date.
+    """
+
+    validated_steps: list[SwimStepNumber]
+    session_steps: list[SwimStepNumber] | None = None
 
 
 class SwimmingSettings(WireModel):
