@@ -18,3 +18,10 @@ export function getStudentInitials({ firstName, lastInitial }: StudentName): str
 export function compareNames(left: string, right: string): number {
   return nameCollator.compare(left, right);
 }
+
+/** Returns a copy of `students` in the alphabetical order of their display names. */
+export function sortStudents<Student extends StudentName>(students: readonly Student[]): Student[] {
+  return [...students].sort((left, right) =>
+    compareNames(formatStudentName(left), formatStudentName(right)),
+  );
+}

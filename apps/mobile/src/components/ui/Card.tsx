@@ -34,6 +34,23 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+interface ListCardItemProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One item of a virtualized list. Consecutive items look like one ListCard. */
+export function ListCardItem({ isFirst, isLast, children }: ListCardItemProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Card style={[styles.item, !isFirst && styles.openTop, !isLast && styles.openBottom]}>
+      {!isFirst && <Divider />}
+      {children}
+    </Card>
+  );
+}
+
 const useStyles = createThemedStyles((colors) => ({
   card: {
     backgroundColor: colors.card,
@@ -44,5 +61,8 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
   },
   list: { paddingVertical: spacing.xxs, gap: 0 },
+  item: { paddingVertical: 0, gap: 0 },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   divider: { height: 1, backgroundColor: colors.divider },
 }));

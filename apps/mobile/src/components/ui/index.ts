@@ -2,7 +2,7 @@ export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
-export { Card, Divider, ListCard } from './Card';
+export { Card, Divider, ListCard, ListCardItem } from './Card';
 export { Chip, ChipGroup } from './ChipGroup';
 export { EmptyState, LoadingState } from './EmptyState';
 export { Field } from './Field';

@@ -1,6 +1,7 @@
 export { attendance } from './attendance';
 export { classes } from './classes';
 export { common } from './common';
+export { records } from './records';
 export { savedTeams } from './savedTeams';
 export { scores } from './scores';
 export { sessions } from './sessions';

@@ -1,0 +1,1 @@
+export { StudentRecordScreen as default } from '@/features/records/StudentRecordScreen';

@@ -1,0 +1,1 @@
+export { usePrintClassRecords } from './usePrintClassRecords';
