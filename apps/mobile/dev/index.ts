@@ -5,15 +5,17 @@ import { registerApp } from '@/registerApp';
 import { createDeviceServices } from '@/services/device';
 import { browserServices } from './browser';
 import { SERVER_URL_STORAGE_KEY } from './browser/storageKeys';
+import { browserVolume } from './browser/volume';
+import { getPhoneVolume } from './phoneVolume';
 
 const SERVER_PORT = 8000;
 
 if (Platform.OS === 'web') {
   const serverUrl =
     localStorage.getItem(SERVER_URL_STORAGE_KEY) ?? `http://${location.hostname}:${SERVER_PORT}`;
-  registerApp({ ...createDeviceServices(serverUrl), ...browserServices });
+  registerApp({ ...createDeviceServices(serverUrl, browserVolume), ...browserServices });
 } else {
   // The phone reaches the server on the computer from which it loaded the bundle.
   const [host] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
-  registerApp(createDeviceServices(`http://${host}:${SERVER_PORT}`));
+  registerApp(createDeviceServices(`http://${host}:${SERVER_PORT}`, getPhoneVolume()));
 }

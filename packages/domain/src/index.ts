@@ -1,4 +1,6 @@
 export * from './attendance';
+export * from './beeps';
+export * from './beepTrack';
 export * from './calendarDate';
 export * from './counter';
 export * from './derivedIds';

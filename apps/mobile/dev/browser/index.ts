@@ -1,4 +1,5 @@
 import type { Services } from '@/services/types';
+import { browserAudio } from './audio';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFileSharing, browserPrinter } from './documents';
 import { browserNetwork } from './network';
@@ -6,6 +7,7 @@ import { browserNetwork } from './network';
 /** Stand-ins for the device services that a browser cannot run. */
 export const browserServices: Partial<Services> = {
   network: browserNetwork,
+  audio: browserAudio,
   printer: browserPrinter,
   fileSharing: browserFileSharing,
   DatePicker: BrowserDatePicker,

@@ -4,8 +4,11 @@ import type { Report } from '@chalkline/reports';
 import { createMemoryStorage } from '@chalkline/sync/dev';
 import type { Services } from '@/services/types';
 import { BrowserDatePicker } from '../browser/BrowserDatePicker';
+import { createFakeAudio, createFakeVolume, type FakeAudio, type FakeVolume } from './fakeAudio';
 
 export interface FakeServices extends Services {
+  audio: FakeAudio;
+  volume: FakeVolume;
   /** Every report that was rendered to a PDF. */
   createdReports: Report[];
   /** The content of every text file that was created. */
@@ -38,6 +41,8 @@ export function createFakeServices(api: ApiClient): FakeServices {
       },
     },
     triggerHaptic: jest.fn(),
+    audio: createFakeAudio(),
+    volume: createFakeVolume(),
     printer: {
       createPdf: async (report, fileName) => {
         createdReports.push(report);

@@ -44,3 +44,14 @@ export function useElapsedMs(timerState: TimerState, resolutionMs: number): numb
 export function useToday(): string {
   return useClockValue(toCalendarDate, DATE_POLL_INTERVAL_MS);
 }
+
+/** Returns whether `timerState` has reached `durationS`. A null duration is never reached. */
+export function useHasElapsed(timerState: TimerState | null, durationS: number | null): boolean {
+  return useClockValue(
+    (nowMs) =>
+      timerState !== null &&
+      durationS !== null &&
+      getElapsedMs(timerState, nowMs) >= durationS * 1000,
+    durationS !== null && getTimerStatus(timerState) === 'running' ? TIMER_POLL_INTERVAL_MS : null,
+  );
+}

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@chalkline/api';
+import type { SoundSchedule } from '@chalkline/domain';
 import type { Report } from '@chalkline/reports';
 import type { KeyValueStorage } from '@chalkline/sync';
 import type { ComponentType } from 'react';
@@ -21,6 +22,34 @@ export interface FileSharing {
   shareFile: (uri: string, mimeType: string) => Promise<void>;
 }
 
+/** The offsets of `beeps` are positions in the track. */
+export interface TrackRequest extends SoundSchedule {
+  /** Shown on the lock screen. */
+  title: string;
+}
+
+export interface AudioTrack {
+  getPositionS: () => number;
+  isPlaying: () => boolean;
+  /** Resolves once playback has begun, and rejects when it cannot, as during a call. */
+  playFrom: (positionS: number) => Promise<void>;
+  pause: () => void;
+  /** Calls `listener` during playback and when it stops. Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
+  /** Stops playback and deletes the track's file. */
+  release: () => void;
+}
+
+export interface AudioService {
+  /** Renders the beeps to one track, which can play in the background beside other tracks. */
+  loadTrack: (request: TrackRequest) => Promise<AudioTrack>;
+}
+
+export interface VolumeMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe: (listener: (isMuted: boolean) => void) => () => void;
+}
+
 export interface DatePickerProps {
   label: string;
   /** YYYY-MM-DD. */
@@ -38,6 +67,8 @@ export interface Services {
   generateId: () => string;
   network: NetworkMonitor;
   triggerHaptic: () => void;
+  audio: AudioService;
+  volume: VolumeMonitor;
   printer: Printer;
   fileSharing: FileSharing;
   /** Rendered by the sheet host while a date is being chosen. */

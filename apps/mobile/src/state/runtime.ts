@@ -2,6 +2,7 @@ import { createSyncEngine, type SyncEngine } from '@chalkline/sync';
 import type { Services } from '@/services/types';
 import { createStore, type AppStore } from '@/store';
 import { tokenRejected } from './authSlice';
+import { createClockAudio, type ClockAudio } from './clockAudio';
 import { readDeviceState } from './deviceState';
 
 /** The objects that live as long as the app process. */
@@ -9,6 +10,7 @@ export interface Runtime {
   services: Services;
   store: AppStore;
   syncEngine: SyncEngine;
+  clockAudio: ClockAudio;
   /** The number of mounted consumers of each loaded class. */
   classReferenceCounts: Map<string, number>;
 }
@@ -23,5 +25,11 @@ export async function createRuntime(services: Services): Promise<Runtime> {
     generateId: services.generateId,
     onUnauthorized: () => store.dispatch(tokenRejected()),
   });
-  return { services, store, syncEngine, classReferenceCounts: new Map() };
+  return {
+    services,
+    store,
+    syncEngine,
+    clockAudio: createClockAudio(services, store),
+    classReferenceCounts: new Map(),
+  };
 }

@@ -1,4 +1,5 @@
 import type { ClassRow, ResultRow, SessionRow, ToolInstanceRow } from '@chalkline/api';
+import type { SoundSchedule } from '@chalkline/domain';
 import type { ReportBlock } from '@chalkline/reports';
 import type { ReactElement } from 'react';
 import type { IconName } from '@/components/ui';
@@ -30,6 +31,8 @@ export interface ToolContext<
   previousInstance: Instance | undefined;
   /** Calls the definition's `buildReport` on the current state, once the instance exists. */
   buildReport: (() => ExportableReport) | undefined;
+  /** Calls the definition's `getSoundSchedule`. */
+  getSoundSchedule(settings: Instance['settings']): SoundSchedule | null;
 }
 
 export interface ReportSource<
@@ -80,6 +83,8 @@ export interface ToolDefinition<Instance extends ToolInstanceRow = ToolInstanceR
   hasOneInstancePerSession?: boolean;
   worksWithoutStudents?: boolean;
   Screen(props: { context: ToolContext<Instance> }): ReactElement | null;
+  /** The sounds of the instance's clock, which play on any screen. Null for a silent clock. */
+  getSoundSchedule?(settings: Instance['settings']): SoundSchedule | null;
   buildReport?(source: ReportSource<Instance>): ExportableReport;
   result?: ResultDefinition;
   /** A part of the student folder, above its timeline. */

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing } from '@/theme';
@@ -7,6 +7,13 @@ import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
 const STACK_EDGES: Edge[] = [...TAB_EDGES, 'bottom'];
+
+/** Rendered below the header of every Screen, where it covers nothing. */
+export const ScreenAccessoryContext = createContext<ReactNode>(null);
+
+function ScreenAccessory(): ReactNode {
+  return use(ScreenAccessoryContext);
+}
 
 export interface ScreenProps extends Partial<ScreenHeaderProps> {
   children: ReactNode;
@@ -36,6 +43,9 @@ export function Screen({
             <ScreenHeader title={title} {...headerProps} />
           </View>
         )}
+        <View style={column}>
+          <ScreenAccessory />
+        </View>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -12,7 +12,7 @@ export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';
 export { MetricCard } from './MetricCard';
 export { ProgressBar } from './ProgressBar';
-export { Screen, type ScreenProps } from './Screen';
+export { Screen, ScreenAccessoryContext, type ScreenProps } from './Screen';
 export { navigateBack } from './ScreenHeader';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ReadErrorScreen } from '@/components/ErrorScreens';
 import { SheetHost } from '@/components/sheets';
 import { LoadingState, Screen } from '@/components/ui';
+import { RunningClocksHost } from '@/features/runningClocks/RunningClocksHost';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSyncEngine } from '@/hooks/useRuntime';
 import { HeaderlessStack } from './HeaderlessStack';
@@ -37,7 +38,9 @@ export function SignedInLayout(): ReactElement {
   return (
     <>
       <SheetHost>
-        <HeaderlessStack />
+        <RunningClocksHost>
+          <HeaderlessStack />
+        </RunningClocksHost>
       </SheetHost>
       <StorageErrorBanner />
     </>

@@ -83,6 +83,7 @@ function ToolHost({ tool, session, instanceId, instance }: ToolHostProps): React
     instanceId,
     instance,
     previousInstance,
+    getSoundSchedule: (settings) => tool.getSoundSchedule?.(settings) ?? null,
     buildReport:
       instance && tool.buildReport
         ? () =>

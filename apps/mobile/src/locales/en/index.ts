@@ -1,5 +1,6 @@
 export { attendance } from './attendance';
 export { classes } from './classes';
+export { clock } from './clock';
 export { common } from './common';
 export { records } from './records';
 export { savedTeams } from './savedTeams';

@@ -3,12 +3,14 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import type { Services } from '../types';
+import type { Services, VolumeMonitor } from '../types';
+import { deviceAudio } from './audio';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFileSharing } from './fileSharing';
 import { devicePrinter } from './printer';
 
-export function createDeviceServices(serverUrl: string): Services {
+/** `volume` is a parameter because importing its module throws where the native side is missing. */
+export function createDeviceServices(serverUrl: string, volume: VolumeMonitor): Services {
   // The default reachability probe contacts a third party; a failed sync gives the same signal.
   NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
@@ -21,6 +23,8 @@ export function createDeviceServices(serverUrl: string): Services {
         NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     },
     triggerHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
+    audio: deviceAudio,
+    volume,
     printer: devicePrinter,
     fileSharing: deviceFileSharing,
     DatePicker: DeviceDatePicker,

@@ -5,3 +5,4 @@ export { ToolScreen } from './ToolScreen';
 export { indexResultsByStudent, useInstanceResults, useStudentResult } from './useInstanceResults';
 export { useToolWriter, type ToolWriter } from './useToolWriter';
 export { getToolHref } from './toolHref';
+export { useToolClock, type ToolClock } from './useToolClock';

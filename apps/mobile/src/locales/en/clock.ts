@@ -1,0 +1,22 @@
+export const clock = {
+  getReady: 'Get ready',
+  paused: 'Paused',
+  noSound: 'No sound',
+  returnTo: 'Back to {{name}}',
+  muted: 'Your phone is muted. Beeps may be silent.',
+  interrupted: 'The beeps cannot play. The clock is still running, and they will rejoin it.',
+  remote: 'The beeps play on the device that started this clock.',
+  playHere: 'Play here',
+  soundCheck: 'Check the sound',
+  stopSoundCheck: 'Stop the sound check',
+  soundCheckFailed: 'The sound could not play. End any call, free some space and try again.',
+  sounds: {
+    leadIn: '3, 2, 1',
+    start: 'Start',
+    marker: 'Marker',
+    stage: 'Next stage',
+    work: 'Work',
+    rest: 'Rest',
+    end: 'End',
+  },
+};
