@@ -22,3 +22,7 @@ export function deriveTeamId(toolInstanceId: string, key: string | number): stri
 export function deriveObservationGridId(toolInstanceId: string): string {
   return generateUuidV5('observationGrid', toolInstanceId);
 }
+
+export function derivePunchId(studentId: string, runId: string, controlId: string): string {
+  return generateUuidV5(`punch:${runId}:${controlId}`, studentId);
+}
