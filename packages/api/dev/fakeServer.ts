@@ -24,7 +24,10 @@ function cloneJson<T>(value: T): T {
   return value === undefined ? value : JSON.parse(JSON.stringify(value));
 }
 
-/** An in-memory server for screen tests. It validates no row and cascades no delete. */
+/**
+ * An in-memory server for screen tests. It validates no row and cascades no delete, and answers 503
+ * to the password and export calls.
+ */
 export function createFakeServer(): FakeServer {
   const accountsByEmail = new Map<string, Account>();
   const emailsByToken = new Map<string, string>();
@@ -85,6 +88,12 @@ export function createFakeServer(): FakeServer {
     });
   }
 
+  function respondUnavailable(): Promise<never> {
+    return respond(() => {
+      throw createHttpError(503, 'unavailable');
+    });
+  }
+
   const client: ApiClient = {
     signUp: (request) => respond(() => issueToken(createAccount(request))),
     signIn: (credentials) => respond(() => issueToken(verifyCredentials(credentials))),
@@ -94,6 +103,11 @@ export function createFakeServer(): FakeServer {
         emailsByToken.delete(token);
       }),
     deleteAccount: (token, credentials) => respond(() => deleteAccount(token, credentials)),
+    changePassword: respondUnavailable,
+    requestPasswordReset: respondUnavailable,
+    confirmPasswordReset: respondUnavailable,
+    createExport: respondUnavailable,
+    getLatestExport: respondUnavailable,
     push: (token, request) =>
       respond(() => {
         const { tables } = verifyToken(token);

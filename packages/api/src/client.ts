@@ -11,6 +11,13 @@ export interface ApiClient {
   signIn(credentials: Schemas['Credentials']): Promise<Schemas['AuthResponse']>;
   signOut(token: string): Promise<void>;
   deleteAccount(token: string, credentials: Schemas['Credentials']): Promise<void>;
+  changePassword(token: string, request: Schemas['PasswordChangeRequest']): Promise<void>;
+  requestPasswordReset(request: Schemas['PasswordResetRequest']): Promise<void>;
+  confirmPasswordReset(
+    request: Schemas['PasswordResetConfirmation'],
+  ): Promise<Schemas['AuthResponse']>;
+  createExport(token: string): Promise<Schemas['DataExport']>;
+  getLatestExport(token: string): Promise<Schemas['LatestExportResponse']>;
   push(token: string, request: Schemas['PushRequest']): Promise<Schemas['PushResponse']>;
   pull(token: string, query: { since?: string; limit?: number }): Promise<Schemas['PullResponse']>;
 }
@@ -53,7 +60,7 @@ async function fetchWithTimeout<T>(send: (signal: AbortSignal) => Promise<T>): P
 async function sendRequest<T>(send: (signal: AbortSignal) => Promise<FetchResult<T>>): Promise<T> {
   const { data, error, response } = await fetchWithTimeout(send);
   const { status } = response;
-  if (response.ok && (data !== undefined || status === 204)) return data as T;
+  if (response.ok && (data !== undefined || status === 202 || status === 204)) return data as T;
   if (isErrorBody(error)) {
     throw new ApiError({ kind: 'http', status, code: error.code, message: error.message });
   }
@@ -76,6 +83,22 @@ export function createApiClient({ baseUrl, fetch }: ApiClientOptions): ApiClient
     deleteAccount: (token, body) =>
       sendRequest((signal) =>
         client.DELETE('/account', { headers: createAuthHeaders(token), body, signal }),
+      ),
+    changePassword: (token, body) =>
+      sendRequest((signal) =>
+        client.POST('/account/password', { headers: createAuthHeaders(token), body, signal }),
+      ),
+    requestPasswordReset: (body) =>
+      sendRequest((signal) => client.POST('/auth/password-reset', { body, signal })),
+    confirmPasswordReset: (body) =>
+      sendRequest((signal) => client.POST('/auth/password-reset/confirm', { body, signal })),
+    createExport: (token) =>
+      sendRequest((signal) =>
+        client.POST('/exports', { headers: createAuthHeaders(token), signal }),
+      ),
+    getLatestExport: (token) =>
+      sendRequest((signal) =>
+        client.GET('/exports/latest', { headers: createAuthHeaders(token), signal }),
       ),
     push: (token, body) =>
       sendRequest((signal) =>

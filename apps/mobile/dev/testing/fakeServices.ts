@@ -40,6 +40,8 @@ export function createFakeServices(api: ApiClient): FakeServices {
         return () => networkListeners.delete(listener);
       },
     },
+    liveUpdates: { subscribe: () => () => {} },
+    openUrl: jest.fn(async () => {}),
     triggerHaptic: jest.fn(),
     audio: createFakeAudio(),
     volume: createFakeVolume(),

@@ -9,6 +9,11 @@ export interface NetworkMonitor {
   subscribe: (listener: (isOnline: boolean) => void) => () => void;
 }
 
+export interface LiveUpdates {
+  /** Calls `onChange` when the server may hold new rows. Returns the unsubscribe function. */
+  subscribe: (token: string, onChange: () => void) => () => void;
+}
+
 export interface Printer {
   /** Renders `report` to a PDF file and returns its URI. */
   createPdf: (report: Report, fileName: string) => Promise<string>;
@@ -66,6 +71,8 @@ export interface Services {
   getNow: () => number;
   generateId: () => string;
   network: NetworkMonitor;
+  liveUpdates: LiveUpdates;
+  openUrl: (url: string) => Promise<unknown>;
   triggerHaptic: () => void;
   audio: AudioService;
   volume: VolumeMonitor;

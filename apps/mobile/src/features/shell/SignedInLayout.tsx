@@ -23,7 +23,7 @@ export function SignedInLayout(): ReactElement {
     // Closing empties the store, so that the next teacher to sign in never sees these rows.
     return () => void syncEngine.close({ removeData: 'never' });
   }, [syncEngine, teacherId, token]);
-  useSyncTriggers();
+  useSyncTriggers(token);
 
   if (status === 'error' && teacherId && token) {
     return <ReadErrorScreen onRetry={() => void syncEngine.open({ teacherId, token })} />;

@@ -38,6 +38,10 @@ export function TabsLayout(): ReactElement {
         name="index"
         options={buildTabOptions(t('common.tabs.classes'), 'account-group')}
       />
+      <Tabs.Screen
+        name="settings"
+        options={buildTabOptions(t('common.tabs.settings'), 'cog-outline')}
+      />
     </Tabs>
   );
 }

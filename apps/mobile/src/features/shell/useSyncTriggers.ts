@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useRuntime } from '@/hooks/useRuntime';
 
-/** Starts a sync on reconnect and on return to the foreground. */
-export function useSyncTriggers(): void {
+/** Starts a sync on reconnect, on return to the foreground and on a live update. */
+export function useSyncTriggers(token: string | undefined): void {
   const { services, syncEngine } = useRuntime();
   useEffect(() => {
     const unsubscribeNetwork = services.network.subscribe(syncEngine.setOnline);
@@ -15,4 +15,8 @@ export function useSyncTriggers(): void {
       subscription.remove();
     };
   }, [services, syncEngine]);
+
+  useEffect(() => {
+    if (token) return services.liveUpdates.subscribe(token, () => void syncEngine.syncNow());
+  }, [services, syncEngine, token]);
 }

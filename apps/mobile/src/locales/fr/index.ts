@@ -1,3 +1,4 @@
+export { account } from './account';
 export { attendance } from './attendance';
 export { classes } from './classes';
 export { clock } from './clock';
@@ -6,6 +7,7 @@ export { records } from './records';
 export { savedTeams } from './savedTeams';
 export { scores } from './scores';
 export { sessions } from './sessions';
+export { settings } from './settings';
 export { students } from './students';
 export { summary } from './summary';
 export { sync } from './sync';

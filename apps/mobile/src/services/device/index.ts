@@ -3,10 +3,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { openURL } from 'expo-linking';
 import type { Services, VolumeMonitor } from '../types';
 import { deviceAudio } from './audio';
 import { DeviceDatePicker } from './DeviceDatePicker';
 import { deviceFileSharing } from './fileSharing';
+import { createLiveUpdates } from './liveUpdates';
 import { devicePrinter } from './printer';
 
 /** `volume` is a parameter because importing its module throws where the native side is missing. */
@@ -22,6 +24,8 @@ export function createDeviceServices(serverUrl: string, volume: VolumeMonitor): 
       subscribe: (listener) =>
         NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
     },
+    liveUpdates: createLiveUpdates(serverUrl),
+    openUrl: openURL,
     triggerHaptic: () => void impactAsync(ImpactFeedbackStyle.Light),
     audio: deviceAudio,
     volume,
