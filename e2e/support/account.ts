@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createApiClient, type Teacher } from '@chalkline/api';
 import type { RowChange } from '@chalkline/sync';
+import { expect } from '@playwright/test';
 import { pushChanges } from '../../apps/mobile/dev/testing/fixtures';
 import { SERVER_URL } from './addresses';
 
@@ -22,4 +23,16 @@ export async function createAccount(changes: readonly RowChange[] = []): Promise
   const { token, teacher } = await api.signUp({ ...login, displayName: 'PE teacher' });
   await pushChanges(api, token, changes);
   return { ...login, token, teacher };
+}
+
+/** Waits for the newest mail to `recipient` and returns the password reset code in it. */
+export async function readResetCode(recipient: string): Promise<string> {
+  let code: string | undefined;
+  await expect(async () => {
+    const response = await fetch(`${SERVER_URL}/dev/mail?${new URLSearchParams({ recipient })}`);
+    const messages = (await response.json()) as { body: string }[];
+    code = messages.at(-1)?.body.match(/\d{8}/)?.[0];
+    expect(code).toBeDefined();
+  }).toPass({ timeout: 30_000 });
+  return code ?? '';
 }

@@ -51,6 +51,25 @@ export class Device {
       .click();
   }
 
+  async openTab(label: string): Promise<void> {
+    await this.page.getByRole('tab', { name: label }).click();
+  }
+
+  /** Goes back until the tabs show. */
+  async returnToClasses(): Promise<void> {
+    await expect(async () => {
+      const backButton = this.getControl(this.t('common.back'));
+      if (await backButton.isVisible()) await backButton.click();
+      await expect(this.page.getByRole('tablist')).toBeVisible({ timeout: 300 });
+    }).toPass({ timeout: 30_000 });
+  }
+
+  /** On Classes, waits until the outbox is empty and the first pull is complete. */
+  async waitUntilSynced(): Promise<void> {
+    const label = this.t('sync.badgeLabel', { status: this.t('sync.badge.synced') });
+    await expect(this.getControl(label)).toBeVisible();
+  }
+
   async setOffline(isOffline: boolean): Promise<void> {
     await this.page.context().setOffline(isOffline);
   }

@@ -10,7 +10,7 @@ import { SERVER_URL } from './addresses';
 import { Device, type DeviceOptions } from './device';
 
 export { buildClassFixture, pushChanges } from '../../apps/mobile/dev/testing/fixtures';
-export { api, createAccount } from './account';
+export { api, createAccount, readResetCode } from './account';
 export type { Device };
 export { expect };
 
