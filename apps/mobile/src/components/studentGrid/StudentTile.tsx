@@ -86,7 +86,7 @@ export function StudentTile({
       aria-checked={isChecked}
       aria-label={shownCaption ? `${name}, ${shownCaption}` : name}
       disabled={!isAvailable}
-      onPress={() => onPress()}
+      onPress={onPress}
       onLongPress={onLongPress}
       style={[
         styles.tile,

@@ -27,7 +27,7 @@ export function Banner({
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable onPress={action.onPress} style={styles.action}>
           <Text variant="label">{action.label}</Text>
         </Touchable>
       )}

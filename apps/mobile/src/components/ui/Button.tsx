@@ -52,7 +52,7 @@ export function Button({
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         { backgroundColor: backgrounds[variant] },

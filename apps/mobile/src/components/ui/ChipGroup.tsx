@@ -26,7 +26,7 @@ export function Chip({
       role={role}
       aria-checked={isSelected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.chip, isSelected && styles.selected, disabled && styles.disabled]}
     >
       <Text variant="strong" color={isSelected ? 'background' : 'text'} numberOfLines={1}>

@@ -27,7 +27,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         styles.button,
         { width: size, height: size },

@@ -54,7 +54,7 @@ export function ListRow({
       {onPress ? (
         <Touchable
           aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
-          onPress={() => onPress()}
+          onPress={onPress}
           style={styles.content}
         >
           {content}

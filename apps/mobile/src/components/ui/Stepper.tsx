@@ -51,10 +51,7 @@ export function Stepper({
             onPress={() => onChange(Math.max(min, value - step))}
           />
           {onValuePress ? (
-            <Touchable
-              aria-label={`${label}, ${formatValue(value)}`}
-              onPress={() => onValuePress()}
-            >
+            <Touchable aria-label={`${label}, ${formatValue(value)}`} onPress={onValuePress}>
               {valueText}
             </Touchable>
           ) : (
