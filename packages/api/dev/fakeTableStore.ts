@@ -45,8 +45,10 @@ export class FakeTableStore {
       ? !isSameDevice && storedMs !== Date.parse(item.baseUpdatedAt ?? '')
       : !isNewer;
     const conflictRow = table === 'result' && isConcurrent && this.copyLoser(winner, loser);
-    if (conflictRow) return { id, status: 'conflict', row: winner.row, conflictRow };
-    return isNewer ? { id, status: 'applied' } : { id, status: 'superseded', row: stored.row };
+    const result: PushResult = isNewer
+      ? { id, status: 'applied' }
+      : { id, status: 'superseded', row: stored.row };
+    return conflictRow ? { ...result, status: 'conflict', conflictRow } : result;
   }
 
   getPage(since = '0', limit = DEFAULT_PAGE_SIZE): Schemas['PullResponse'] {

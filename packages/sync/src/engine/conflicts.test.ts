@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import {
   selectChildRows,
   selectClassStatus,
@@ -63,6 +63,19 @@ describe('concurrent edits of a result', () => {
     const { phone, student } = await setUpConflict();
     phone.engine.writeRows([buildDeletion(student)]);
     expect(selectConflictCopies(phone.getState())).toEqual([]);
+  });
+
+  it('stores a winning edit without waiting for the pull', async () => {
+    const { phone, openTablet, schoolClass, score } = await setUpLesson();
+    const tablet = await openTablet({ getNow: () => Date.now() + HOUR_MS });
+    phone.engine.writeRows([buildScoreEdit(score, 2)]);
+    await phone.engine.syncNow();
+    vi.spyOn(tablet.api, 'pull').mockRejectedValue(new Error('Connection lost'));
+    tablet.engine.writeRows([buildScoreEdit(score, 3)]);
+    await tablet.engine.syncNow();
+    const restarted = await tablet.restart();
+    await restarted.engine.loadClass(schoolClass.row.id);
+    expect(restarted.getScore(score)).toBe(3);
   });
 
   it('creates no copy for edits made one after the other', async () => {

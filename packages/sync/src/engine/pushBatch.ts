@@ -31,7 +31,8 @@ export function readPushResults(
     const result = resultsById.get(item.id);
     if (!result) throw new Error(`The push response has no result for item ${item.id}`);
     const { table } = item;
-    const row = result.row ?? (result.status === 'applied' ? item.row : undefined);
+    // The server omits the row that it wrote as sent, which the winner of a conflict also is.
+    const row = result.row ?? (result.status === 'rejected' ? undefined : item.row);
     if (row) serverRows.push({ table, row } as TableRow);
     if (result.conflictRow) serverRows.push({ table, row: result.conflictRow } as TableRow);
     if (result.status !== 'rejected') return { item };
