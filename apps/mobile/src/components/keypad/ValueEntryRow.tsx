@@ -41,7 +41,7 @@ export const ValueEntryRow = memo(function ValueEntryRow({
   const isUnavailable = unavailableLabel !== undefined;
   const shownText = draftText ?? valueText;
   const isPlaceholder = shownText === undefined || (isActive && draftText === undefined);
-  const label = [name, unavailableLabel ?? shownText, detail, rank && formatRank(rank)]
+  const label = [name, detail, rank && formatRank(rank), unavailableLabel ?? shownText]
     .filter(Boolean)
     .join(', ');
   return (
