@@ -26,3 +26,13 @@ export function deriveObservationGridId(toolInstanceId: string): string {
 export function derivePunchId(studentId: string, runId: string, controlId: string): string {
   return generateUuidV5(`punch:${runId}:${controlId}`, studentId);
 }
+
+/** A tournament has one Tournament row for each pool. */
+export function deriveTournamentId(toolInstanceId: string, poolIndex: number): string {
+  return generateUuidV5(`tournament:${poolIndex}`, toolInstanceId);
+}
+
+/** The id of the round-robin match between two teams, whichever of them is at home. */
+export function deriveMatchId(tournamentId: string, teamIds: readonly [string, string]): string {
+  return generateUuidV5(`match:${[...teamIds].sort().join(':')}`, tournamentId);
+}

@@ -172,6 +172,7 @@ class MatchModel(SyncedModel):
     round: Mapped[int]
     status: Mapped[Keyword]
     court_number: Mapped[int | None]
+    slot_number: Mapped[int | None]
 
 
 class OrienteeringControlModel(SyncedModel):

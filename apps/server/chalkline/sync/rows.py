@@ -89,6 +89,8 @@ class TournamentRow(SyncedRow):
 
 
 class MatchRow(SyncedRow):
+    """`slotNumber` orders the matches of one court. In a challenge, the challenger is at home."""
+
     tournament_id: Uuid
     home_team_id: Uuid
     away_team_id: Uuid
@@ -97,6 +99,7 @@ class MatchRow(SyncedRow):
     round: Count
     status: Literal["scheduled", "live", "done"]
     court_number: Count | None = None
+    slot_number: Count | None = None
 
 
 class OrienteeringControlRow(SyncedRow):

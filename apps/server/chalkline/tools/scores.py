@@ -8,13 +8,14 @@ ScoreDirection = Literal["higher", "lower"]
 
 
 class ScorePayload(WireModel):
-    """`value` is the best of `attempts`."""
+    """`value` is the best of `attempts`. The members of a team have equal payloads."""
 
     title: Label
     unit: ScoreUnit
     direction: ScoreDirection
     attempts: list[float | None]
     value: float
+    team_id: Uuid | None = None
     team_name: Label | None = None
 
 
@@ -24,7 +25,6 @@ class ScoresSettings(WireModel):
     unit: ScoreUnit
     direction: ScoreDirection
     attempt_count: Count
-    team_ids: list[Uuid] | None = None
 
 
 class ScoreResultRow(BaseResultRow):

@@ -7,10 +7,13 @@ TournamentFormat = Literal["roundRobin", "challenge"]
 
 
 class TournamentPayload(WireModel):
+    """`rank` and `teamCount` concern the pool. `teamName` is empty for a team of one student."""
+
     format: TournamentFormat
     team_name: Label
     rank: Count
     team_count: Count
+    pool_index: Count | None = None
 
 
 class TournamentSettings(WireModel):
@@ -18,6 +21,7 @@ class TournamentSettings(WireModel):
     mode: Literal["individual", "team"]
     court_count: Count
     pool_count: Count | None = None
+    groups_pools_by_ability: bool | None = None
 
 
 class TournamentResultRow(BaseResultRow):

@@ -179,6 +179,7 @@ def upgrade() -> None:
         sa.Column("round", sa.Integer, nullable=False),
         sa.Column("status", KEYWORD, nullable=False),
         sa.Column("court_number", sa.Integer),
+        sa.Column("slot_number", sa.Integer),
         parent_index=["tournament_id"],
     )
     create_synced_table(
