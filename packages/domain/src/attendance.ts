@@ -21,3 +21,11 @@ export function getAttendance(exemptions: readonly ExemptionRow[], date: string)
   if (excusal) return { status: 'excused', exemption: excusal };
   return current[0] ? { status: 'absent', exemption: current[0] } : { status: 'present' };
 }
+
+export function countAttendance(
+  attendances: readonly Attendance[],
+): Record<AttendanceStatus, number> {
+  const counts = { present: 0, excused: 0, absent: 0 };
+  for (const { status } of attendances) counts[status] += 1;
+  return counts;
+}

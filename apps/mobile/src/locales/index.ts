@@ -22,6 +22,10 @@ const DATE_FORMATS = {
   long: { day: 'numeric', month: 'long', year: 'numeric' },
   /** Thursday 7 January */
   weekday: { weekday: 'long', day: 'numeric', month: 'long' },
+  /** 7 */
+  day: { day: 'numeric' },
+  /** January 2027 */
+  monthAndYear: { month: 'long', year: 'numeric' },
   /** Jan */
   month: { month: 'short' },
   /** 14:05 */

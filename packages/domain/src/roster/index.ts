@@ -1,6 +1,6 @@
 export { RosterError, type RosterErrorDetails } from './errors';
 export { extractRoster, parseRoster } from './extractRoster';
-export { MAX_ROSTER_BYTES, MAX_ROSTER_STUDENTS } from './limits';
+export { MAX_FIRST_NAME_LENGTH, MAX_ROSTER_BYTES, MAX_ROSTER_STUDENTS } from './limits';
 export { assignRosterColumn, detectRosterMapping, swapRosterNames } from './mapping';
 export { findNamesakeIndexes, findNewStudents, matchEarlierStudents } from './matching';
 export { readRosterFile } from './readFile';

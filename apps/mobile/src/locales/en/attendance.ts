@@ -11,7 +11,7 @@ export const attendance = {
   absentToday: 'Absent today',
   excusedUntil: 'Excused until {{date}}',
   toggleLabel: 'Excused today: {{name}}',
-  comeback: {
+  removal: {
     title: '{{name}} is excused until {{date}}',
     message: 'The days already excused stay in the folder.',
     todayOnly: 'Takes part today only',

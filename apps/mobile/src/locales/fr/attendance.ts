@@ -13,7 +13,7 @@ export const attendance: typeof en.attendance = {
   absentToday: 'Absence aujourd’hui',
   excusedUntil: 'Dispense jusqu’au {{date}}',
   toggleLabel: 'Dispense du jour : {{name}}',
-  comeback: {
+  removal: {
     title: '{{name}} a une dispense jusqu’au {{date}}',
     message: 'Les jours de dispense déjà passés restent dans le dossier.',
     todayOnly: 'Participe aujourd’hui seulement',

@@ -1,7 +1,7 @@
 import type { TimerState, ToolInstanceRow } from '@chalkline/api';
 import {
   deriveResultId,
-  toCalendarDate,
+  getResultTimestamp,
   toTimestamp,
   type ResultOf,
   type ResultTool,
@@ -42,12 +42,6 @@ export function useToolWriter<Instance extends ToolInstanceRow>({
   const { services, store, syncEngine } = useRuntime();
   const record = useRecorder(instanceId);
 
-  // A row entered after the lesson's day is dated from the lesson, to keep the timeline's order.
-  const getCreatedAt = (): string => {
-    const nowMs = services.getNow();
-    return toCalendarDate(nowMs) === session.date ? toTimestamp(nowMs) : session.startedAt;
-  };
-
   return {
     record,
     write: (changes) => syncEngine.writeRows(changes),
@@ -66,7 +60,9 @@ export function useToolWriter<Instance extends ToolInstanceRow>({
     },
     buildResultChange: (studentId, tool, payload) => {
       const id = deriveResultId(instanceId, studentId);
-      const createdAt = selectRow(store.getState(), 'result', id)?.createdAt ?? getCreatedAt();
+      const createdAt =
+        selectRow(store.getState(), 'result', id)?.createdAt ??
+        getResultTimestamp(session, services.getNow());
       const row = {
         id,
         studentId,

@@ -1,0 +1,1 @@
+export { AbilitiesScreen as default } from '@/features/students/AbilitiesScreen';

@@ -1,0 +1,1 @@
+export { ExemptionsScreen as default } from '@/features/attendance/ExemptionsScreen';

@@ -1,0 +1,1 @@
+export { StudentEditorScreen as default } from '@/features/students/StudentEditorScreen';

@@ -1,0 +1,2 @@
+export { getEngagementOption, listEngagementOptions } from './engagement';
+export { FeedbackSheet, type Feedback } from './FeedbackSheet';

@@ -1,0 +1,90 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { NotFoundScreen } from '@/components/ErrorScreens';
+import { StudentGrid, StudentTile } from '@/components/studentGrid';
+import { Button, Column, navigateBack, Screen, Text } from '@/components/ui';
+import { UndoButton } from '@/components/UndoButton';
+import { NoStudentsState } from '@/features/students/NoStudentsState';
+import { useToday } from '@/hooks/useClockValue';
+import { useCurrentClass } from '@/hooks/useCurrentClass';
+import { useLocale } from '@/hooks/useLocale';
+import { useRecorder } from '@/hooks/useRecorder';
+import { useRoster, type RosterEntry } from '@/hooks/useRoster';
+import { useRow } from '@/hooks/useRows';
+import { useVisitScopeId } from '@/hooks/useVisitScopeId';
+import { formatAttendanceCounts } from './attendanceFormat';
+import { useExemptionChanges } from './useExemptionChanges';
+
+/** Marks the absent on the date of the route's `sessionId`, or today without one. */
+export function RollCallScreen(): ReactElement {
+  const { sessionId } = useLocalSearchParams<{ sessionId?: string }>();
+  const session = useRow('session', sessionId);
+  const today = useToday();
+  if (sessionId && !session) return <NotFoundScreen />;
+  return <RollCall date={session?.date ?? today} />;
+}
+
+function RollCall({ date }: { date: string }): ReactElement {
+  const locale = useLocale();
+  const { t, formatDate } = locale;
+  const classRow = useCurrentClass();
+  const roster = useRoster(classRow.id, date);
+  const scopeId = useVisitScopeId();
+  const record = useRecorder(scopeId);
+  const { buildAddition, buildRemoval } = useExemptionChanges();
+  const header = {
+    title: t('attendance.rollCall.title'),
+    overline: `${classRow.name} · ${formatDate(date, 'weekday')}`,
+  };
+
+  const toggleAbsence = ({ student, name, status }: RosterEntry): void =>
+    record(
+      name,
+      status === 'absent'
+        ? buildRemoval(student.id, 'absent', { fromDate: date, toDate: date })
+        : buildAddition(student.id, 'absent', date),
+    );
+
+  if (roster.length === 0) {
+    return (
+      <Screen {...header}>
+        <NoStudentsState classId={classRow.id} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...header}
+      isWide
+      isScrollable={false}
+      footer={
+        <>
+          <UndoButton scopeId={scopeId} />
+          <Button fill icon="check" label={t('common.done')} onPress={navigateBack} />
+        </>
+      }
+    >
+      <Column gap="none">
+        <Text variant="value" aria-live="polite">
+          {formatAttendanceCounts(roster, locale)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {t('attendance.rollCall.hint')}
+        </Text>
+      </Column>
+      <StudentGrid>
+        {roster.map((entry) => (
+          <StudentTile
+            key={entry.student.id}
+            name={entry.name}
+            // An absent student's tile stays enabled, so that a second tap clears the absence.
+            {...(entry.status === 'absent'
+              ? { tone: 'danger', icon: 'close', caption: t('common.attendance.absent') }
+              : { status: entry.status })}
+            onPress={() => toggleAbsence(entry)}
+          />
+        ))}
+      </StudentGrid>
+    </Screen>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ClassRow } from '@chalkline/api';
+import type { ReactElement } from 'react';
+import { Sheet, useCloseSheet } from '@/components/sheets';
+import { Banner, Button } from '@/components/ui';
+import { useLocale } from '@/hooks/useLocale';
+
+interface DeleteClassSheetProps {
+  classRow: ClassRow;
+  onDelete: () => void;
+  onArchive: () => void;
+}
+
+export function DeleteClassSheet({
+  classRow,
+  onDelete,
+  onArchive,
+}: DeleteClassSheetProps): ReactElement {
+  const { t } = useLocale();
+  const closeSheet = useCloseSheet();
+  const canArchive = !classRow.archivedAt;
+  return (
+    <Sheet
+      title={t('classes.deletion.title', { name: classRow.name })}
+      message={t('classes.deletion.message')}
+      footer={
+        <>
+          {canArchive && (
+            <Button
+              label={t('classes.deletion.archiveInstead')}
+              onPress={() => {
+                closeSheet();
+                onArchive();
+              }}
+            />
+          )}
+          <Button
+            variant="danger"
+            label={t('classes.deletion.confirm')}
+            onPress={() => {
+              closeSheet();
+              onDelete();
+            }}
+          />
+          <Button variant="secondary" label={t('common.cancel')} onPress={closeSheet} />
+        </>
+      }
+    >
+      {canArchive && (
+        <Banner tone="info" icon="archive-outline" message={t('classes.deletion.archiveHint')} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  FeedbackSheet,
+  getEngagementOption,
+  listEngagementOptions,
+  type Feedback,
+} from '@/components/feedback';
+import { LevelPicker } from '@/components/LevelPicker';
+import { useSheets } from '@/components/sheets';
+import { Icon, ListRow, Row, Text, Touchable } from '@/components/ui';
+import { useLocale } from '@/hooks/useLocale';
+import type { RosterEntry } from '@/hooks/useRoster';
+import { spacing } from '@/theme';
+import type { FeedbackRecorder } from './useFeedback';
+
+interface FeedbackRowProps {
+  entry: RosterEntry;
+  feedback: Feedback | undefined;
+  recordFeedback: FeedbackRecorder;
+}
+
+export function FeedbackRow({ entry, feedback, recordFeedback }: FeedbackRowProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const sheets = useSheets();
+  const { student, name, status } = entry;
+
+  if (status !== 'present') {
+    return (
+      <ListRow
+        title={name}
+        titleColor="textSecondary"
+        trailing={
+          <Text variant="caption" color="textSecondary">
+            {t(`common.attendance.${status}`)}
+          </Text>
+        }
+      />
+    );
+  }
+
+  const saveFeedback = (value: Feedback): void => recordFeedback(name, [student.id], value);
+  const levelLabel = feedback && getEngagementOption(feedback.level, locale).label;
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Touchable
+        aria-label={[t('summary.noteFor', { name }), feedback?.note].filter(Boolean).join(', ')}
+        onPress={() =>
+          sheets.open(<FeedbackSheet title={name} feedback={feedback} onSave={saveFeedback} />)
+        }
+        style={styles.name}
+      >
+        <Text variant="strong">{name}</Text>
+        <Row gap="xs">
+          <Icon
+            name={feedback?.note ? 'message-text' : 'message-plus-outline'}
+            size={14}
+            color={feedback?.note ? 'accent' : 'textSecondary'}
+          />
+          <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>
+            {feedback?.note ?? levelLabel ?? t('summary.addNote')}
+          </Text>
+        </Row>
+      </Touchable>
+      <LevelPicker
+        label={name}
+        options={listEngagementOptions(locale)}
+        value={feedback?.level}
+        onChange={(level) => saveFeedback({ ...feedback, level })}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginRight: -spacing.xs },
+  name: { flex: 1, paddingVertical: spacing.sm },
+  caption: { flexShrink: 1 },
+});

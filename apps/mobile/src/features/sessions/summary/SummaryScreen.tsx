@@ -1,0 +1,140 @@
+import { ENGAGED_LEVEL } from '@chalkline/domain';
+import { useState, type ReactElement } from 'react';
+import { NotFoundScreen } from '@/components/ErrorScreens';
+import {
+  Button,
+  IconButton,
+  ListCard,
+  navigateBack,
+  Screen,
+  SegmentedControl,
+} from '@/components/ui';
+import { UndoButton } from '@/components/UndoButton';
+import { NoStudentsState } from '@/features/students/NoStudentsState';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useLocale } from '@/hooks/useLocale';
+import { useReportExport } from '@/hooks/useReportExport';
+import { filterPresent } from '@/hooks/useRoster';
+import { useChildRows } from '@/hooks/useRows';
+import { useVisitScopeId } from '@/hooks/useVisitScopeId';
+import { formatSessionLabel } from '@/tools/shared';
+import type { SessionContext } from '@/tools/types';
+import { RecordedList } from '../RecordedList';
+import { useSessionContext } from '../useSessionContext';
+import { EngagementCounts } from './EngagementCounts';
+import { FeedbackRow } from './FeedbackRow';
+import { buildObservationsReport, buildSummaryReport } from './summaryReport';
+import { useFeedbackRecorder, useSessionFeedback } from './useFeedback';
+
+export function SummaryScreen(): ReactElement {
+  const context = useSessionContext();
+  return context ? <SummaryContent context={context} /> : <NotFoundScreen />;
+}
+
+function SummaryContent({ context }: { context: SessionContext }): ReactElement {
+  const { classRow, session, roster } = context;
+  const locale = useLocale();
+  const { t } = locale;
+  const store = useAppStore();
+  const { openExportMenu } = useReportExport();
+  const [view, setView] = useState<'feedback' | 'recorded'>('feedback');
+  const scopeId = useVisitScopeId();
+  const recordFeedback = useFeedbackRecorder(session, scopeId);
+  const results = useSessionFeedback(session.id);
+  const instanceCount = useChildRows('toolInstance', session.id).length;
+
+  const presentIds = filterPresent(roster).map(({ student }) => student.id);
+  const unratedIds = presentIds.filter((id) => !results.has(id));
+  const ratedCount = presentIds.length - unratedIds.length;
+  const bulkTarget = ratedCount === 0 ? 'everyone' : 'remaining';
+
+  const feedbackView = (
+    <>
+      <EngagementCounts levels={presentIds.map((id) => results.get(id)?.payload.level)} />
+      <Button
+        isCompact
+        variant="secondary"
+        icon="check-all"
+        label={t(unratedIds.length > 0 ? `summary.setEngaged.${bulkTarget}` : 'summary.complete')}
+        disabled={unratedIds.length === 0}
+        onPress={() =>
+          recordFeedback(t(`summary.undoLabels.${bulkTarget}`), unratedIds, {
+            level: ENGAGED_LEVEL,
+          })
+        }
+      />
+      <ListCard>
+        {roster.map((entry) => (
+          <FeedbackRow
+            key={entry.student.id}
+            entry={entry}
+            feedback={results.get(entry.student.id)?.payload}
+            recordFeedback={recordFeedback}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('summary.title')}
+      overline={formatSessionLabel(context)}
+      actions={
+        <IconButton
+          icon="printer-outline"
+          label={t('common.export.open')}
+          onPress={() => openExportMenu(buildSummaryReport(context, store.getState(), locale))}
+        />
+      }
+      footer={
+        <>
+          <UndoButton scopeId={scopeId} />
+          <Button fill icon="check" label={t('common.done')} onPress={navigateBack} />
+        </>
+      }
+    >
+      <SegmentedControl
+        label={t('summary.view')}
+        options={[
+          {
+            value: 'feedback',
+            label: t('summary.feedbackTab', { rated: ratedCount, total: presentIds.length }),
+          },
+          { value: 'recorded', label: t('summary.recordedTab', { total: instanceCount }) },
+        ]}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'recorded' && <RecordedView context={context} />}
+      {view === 'feedback' &&
+        (roster.length > 0 ? feedbackView : <NoStudentsState classId={classRow.id} />)}
+    </Screen>
+  );
+}
+
+function RecordedView({ context }: { context: SessionContext }): ReactElement {
+  const locale = useLocale();
+  const store = useAppStore();
+  const { printReport } = useReportExport();
+  const instances = useChildRows('toolInstance', context.session.id);
+  return (
+    <>
+      <RecordedList context={context} />
+      <Button
+        variant="secondary"
+        icon="printer-outline"
+        label={locale.t('summary.printSummary')}
+        onPress={() => printReport(buildSummaryReport(context, store.getState(), locale))}
+      />
+      {instances.some(({ tool }) => tool === 'observation') && (
+        <Button
+          variant="secondary"
+          icon="printer-eye"
+          label={locale.t('summary.printObservations')}
+          onPress={() => printReport(buildObservationsReport(context, store.getState(), locale))}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import type { StudentRow } from '@chalkline/api';
+import { ABILITY_LEVELS, formatStudentName } from '@chalkline/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { LevelPicker } from '@/components/LevelPicker';
+import { Button, ListCard, navigateBack, Row, Screen, Text } from '@/components/ui';
+import { UndoButton } from '@/components/UndoButton';
+import { useToday } from '@/hooks/useClockValue';
+import { useCurrentClass } from '@/hooks/useCurrentClass';
+import { useLocale } from '@/hooks/useLocale';
+import { useRecorder } from '@/hooks/useRecorder';
+import { useRoster } from '@/hooks/useRoster';
+import { useVisitScopeId } from '@/hooks/useVisitScopeId';
+import { spacing } from '@/theme';
+import { NoStudentsState } from './NoStudentsState';
+
+export function AbilitiesScreen(): ReactElement {
+  const { t } = useLocale();
+  const classRow = useCurrentClass();
+  const roster = useRoster(classRow.id, useToday());
+  const scopeId = useVisitScopeId();
+  const header = { title: t('students.abilities.title'), overline: classRow.name };
+
+  if (roster.length === 0) {
+    return (
+      <Screen {...header}>
+        <NoStudentsState classId={classRow.id} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...header}
+      footer={
+        <>
+          <UndoButton scopeId={scopeId} />
+          <Button fill icon="check" label={t('common.done')} onPress={navigateBack} />
+        </>
+      }
+    >
+      <Text variant="caption" color="textSecondary">
+        {t('students.abilityHint')}
+      </Text>
+      <ListCard>
+        {roster.map(({ student }) => (
+          <AbilityRow key={student.id} student={student} scopeId={scopeId} />
+        ))}
+      </ListCard>
+    </Screen>
+  );
+}
+
+function AbilityRow({ student, scopeId }: { student: StudentRow; scopeId: string }): ReactElement {
+  const { t } = useLocale();
+  const record = useRecorder(scopeId);
+  const name = formatStudentName(student);
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Text variant="strong" style={styles.name}>
+        {name}
+      </Text>
+      <LevelPicker
+        label={name}
+        options={ABILITY_LEVELS.map((level) => ({
+          level,
+          label: t('students.abilities.level', { level }),
+          color: 'team',
+        }))}
+        value={student.ability}
+        onChange={(ability) => record(name, [{ table: 'student', row: { ...student, ability } }])}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.xs, marginRight: -spacing.sm },
+  name: { flex: 1 },
+});
