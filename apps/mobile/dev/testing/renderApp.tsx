@@ -92,3 +92,18 @@ export async function pressButton(name: string | RegExp): Promise<void> {
 export async function typeOnKeypad(text: string): Promise<void> {
   for (const key of text) await pressButton(key);
 }
+
+export async function pressRadio(name: string | RegExp): Promise<void> {
+  await fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+export async function fillField(label: string, text: string): Promise<void> {
+  await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Opens the DateField labelled `label` and picks `date`, given as YYYY-MM-DD. */
+export async function pickDate(label: string, date: string): Promise<void> {
+  await pressButton(new RegExp(`^${label}, `));
+  await fillField('YYYY-MM-DD', date);
+  await pressButton('Done');
+}

@@ -1,13 +1,15 @@
 import type { ResultTool } from '@chalkline/domain';
 import { scoresTool } from './scores';
+import { summaryResult } from './summary';
 import type { ResultDefinition, ToolDefinition } from './types';
 
 /** The tool grid, in display order: timing tools, scoring tools, team tools. */
 export const TOOLS: readonly ToolDefinition[] = [scoresTool];
 
-export const RESULT_DEFINITIONS: readonly ResultDefinition[] = TOOLS.flatMap(
-  (tool) => tool.result ?? [],
-);
+export const RESULT_DEFINITIONS: readonly ResultDefinition[] = [
+  ...TOOLS.flatMap((tool) => tool.result ?? []),
+  summaryResult,
+];
 
 export function findTool(toolId: string): ToolDefinition | undefined {
   return TOOLS.find((tool) => tool.id === toolId);

@@ -1,0 +1,138 @@
+import { randomUUID } from 'node:crypto';
+import { addCalendarDays, getTimerStatus, toCalendarDate } from '@chalkline/domain';
+import { buildClassFixture } from '@dev/testing/fixtures';
+import { pickDate, pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
+import { buildSessionFixture } from '@dev/testing/sessionFixture';
+import { act, screen } from '@testing-library/react-native';
+
+const getDate = (dayOffset: number) => addCalendarDays(toCalendarDate(Date.now()), dayOffset);
+
+async function renderClassWithoutSession(path = '') {
+  const { classId, changes } = buildClassFixture({ studentCount: 3 });
+  const app = await renderApp({ changes, url: `/classes/${classId}${path}` });
+  return { getSessions: () => app.getClassRows('session', classId) };
+}
+
+async function renderSession(options?: Parameters<typeof buildSessionFixture>[1]) {
+  const fixture = buildClassFixture({ studentCount: 3, excusedIndexes: [2] });
+  const session = buildSessionFixture(fixture, options);
+  const app = await renderApp({
+    changes: [...fixture.changes, ...session.changes],
+    url: `/classes/${fixture.classId}/sessions`,
+  });
+  await pressButton(/^Athletics/);
+  return { ...app, ...session, classId: fixture.classId };
+}
+
+async function deleteScoreSheet() {
+  await pressButton('Options for Long jump');
+  await pressButton('Delete');
+  await pressButton('Delete');
+}
+
+test('resuming does not create a second session', async () => {
+  const { getSessions } = await renderClassWithoutSession();
+  await pressButton('Start session');
+  await pressButton('Back');
+  await pressButton('Resume session');
+  expect(getSessions()).toMatchObject([{ date: getDate(0) }]);
+});
+
+test('one tap sets the activity', async () => {
+  const { getSessions } = await renderClassWithoutSession();
+  await pressButton('Start session');
+  await pressRadio('Badminton');
+  expect(getSessions()).toMatchObject([{ activity: 'Badminton' }]);
+});
+
+test('ending a session opens its summary', async () => {
+  const { getClassRows, classId } = await renderSession();
+  await pressButton('End session');
+  await pressButton('End session');
+  expect(await screen.findByRole('heading', { name: 'Session summary' })).toBeOnTheScreen();
+  expect(getClassRows('session', classId)).toMatchObject([{ endedAt: expect.any(String) }]);
+});
+
+test('ending a session stops its running clock', async () => {
+  const { getClassRows, classId } = await renderSession({ hasRunningClock: true });
+  await pressButton('End session');
+  await pressButton('Stop and end session');
+  expect(getTimerStatus(getClassRows('toolInstance', classId)[0]?.timerState)).toBe('ended');
+});
+
+test('a session that ended today can be resumed', async () => {
+  await renderSession();
+  await pressButton('End session');
+  await pressButton('End session');
+  await pressButton('Done');
+  await pressButton(/^Athletics/);
+  await pressButton('Session menu');
+  await pressButton('Resume session');
+  expect(screen.getByRole('button', { name: 'End session' })).toBeOnTheScreen();
+});
+
+test('a past session opens its tools with the attendance of its date', async () => {
+  await renderSession({ daysAgo: 3 });
+  await pressButton(/^Long jump/);
+  expect(await screen.findByRole('radio', { name: 'Enter · 2 of 3' })).toBeOnTheScreen();
+});
+
+test('an earlier lesson is created on the chosen date', async () => {
+  const { getSessions } = await renderClassWithoutSession('/sessions');
+  await pressButton('Enter an earlier lesson');
+  await pickDate('Date of the lesson', getDate(-4));
+  await pressButton('Create the session');
+  expect(getSessions()).toMatchObject([{ date: getDate(-4) }]);
+});
+
+test('a lesson cannot be entered for a future date', async () => {
+  const { getSessions } = await renderClassWithoutSession('/sessions');
+  await pressButton('Enter an earlier lesson');
+  await pickDate('Date of the lesson', getDate(1));
+  await pressButton('Create the session');
+  expect(getSessions()).toEqual([]);
+});
+
+test('a recorded tool prints its own report', async () => {
+  const { services } = await renderSession();
+  await pressButton('Options for Long jump');
+  await pressButton('Print or export');
+  await pressButton('Print');
+  expect(services.createdReports).toMatchObject([{ title: 'Long jump' }]);
+});
+
+test('the deletion sheet counts the results that leave the folders', async () => {
+  await renderSession();
+  await pressButton('Options for Long jump');
+  await pressButton('Delete');
+  expect(screen.getByText(/2 results also leave the students’ folders/)).toBeOnTheScreen();
+});
+
+test('deleting a tool instance deletes its results', async () => {
+  const { getClassRows, classId } = await renderSession();
+  await deleteScoreSheet();
+  expect(getClassRows('toolInstance', classId)).toEqual([]);
+  expect(getClassRows('result', classId)).toEqual([]);
+});
+
+test('deleting a tool instance deletes its teams and no others', async () => {
+  const { getClassRows, syncEngine, classId, sessionId, instanceId } = await renderSession();
+  const buildTeam = (name: string, toolInstanceId: string) => ({
+    table: 'team' as const,
+    row: { id: randomUUID(), sessionId, toolInstanceId, name, studentIds: [] },
+  });
+  await act(() =>
+    syncEngine.writeRows([buildTeam('Own', instanceId), buildTeam('Other', randomUUID())]),
+  );
+  await deleteScoreSheet();
+  expect(getClassRows('team', classId)).toMatchObject([{ name: 'Other' }]);
+});
+
+test('deleting a session deletes its results', async () => {
+  const { getClassRows, classId } = await renderSession();
+  await pressButton('Session menu');
+  await pressButton('Delete the session');
+  await pressButton('Delete');
+  expect(await screen.findByText('No sessions yet')).toBeOnTheScreen();
+  expect(getClassRows('result', classId)).toEqual([]);
+});

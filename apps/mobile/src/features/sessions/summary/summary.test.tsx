@@ -1,0 +1,73 @@
+import { filterResults, toCalendarDate } from '@chalkline/domain';
+import { buildClassFixture } from '@dev/testing/fixtures';
+import { fillField, pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
+import { buildSessionFixture } from '@dev/testing/sessionFixture';
+
+/** Adam and Alice are present; Amir is excused. */
+async function renderSummary(daysAgo = 0) {
+  const fixture = buildClassFixture({ studentCount: 3, excusedIndexes: [2] });
+  const session = buildSessionFixture(fixture, { daysAgo });
+  const app = await renderApp({
+    changes: [...fixture.changes, ...session.changes],
+    url: `${session.url}/summary`,
+  });
+  const getResults = () => filterResults(app.getClassRows('result', fixture.classId), 'summary');
+  const getFeedback = () =>
+    fixture.studentIds.map((id) => getResults().find((row) => row.studentId === id)?.payload);
+  return { services: app.services, getResults, getFeedback };
+}
+
+async function writeNote(note: string) {
+  await pressButton('Note for Adam B.');
+  await fillField('Achievement (optional)', note);
+  await pressButton('Save');
+}
+
+test('"Set everyone to engaged" skips an excused student', async () => {
+  const { getFeedback } = await renderSummary();
+  await pressButton('Set everyone to engaged');
+  expect(getFeedback()).toEqual([{ level: 3 }, { level: 3 }, undefined]);
+});
+
+test('setting the others keeps a level that was already given', async () => {
+  const { getFeedback } = await renderSummary();
+  await pressRadio('Adam B., Exemplary');
+  await pressButton('Set the others to engaged');
+  expect(getFeedback()).toEqual([{ level: 4 }, { level: 3 }, undefined]);
+});
+
+test('one undo reverts "Set everyone to engaged"', async () => {
+  const { getResults } = await renderSummary();
+  await pressButton('Set everyone to engaged');
+  await pressButton('Undo everyone');
+  expect(getResults()).toEqual([]);
+});
+
+test('changing the level keeps the note and adds no second result', async () => {
+  const { getResults } = await renderSummary();
+  await writeNote('Refereed');
+  await pressRadio('Adam B., Partial');
+  expect(getResults()).toMatchObject([{ payload: { level: 2, note: 'Refereed' } }]);
+});
+
+test('feedback on a past session is dated from that session', async () => {
+  const { getResults } = await renderSummary(3);
+  await pressRadio('Adam B., Engaged');
+  expect(toCalendarDate(Date.parse(getResults()[0]!.createdAt)) < toCalendarDate(Date.now())).toBe(
+    true,
+  );
+});
+
+test('the report has one row for each student, rated or not', async () => {
+  const { services } = await renderSummary();
+  await writeNote('Refereed');
+  await pressRadio('Recorded · 1');
+  await pressButton('Print the summary');
+  expect(services.createdReports[0]?.sections[0]?.blocks.at(-1)).toMatchObject({
+    rows: [
+      ['Adam B.', 3, 'Engaged', 'Refereed'],
+      ['Alice R.', null, null, null],
+      ['Amir K.', null, 'Excused', null],
+    ],
+  });
+});
