@@ -1,4 +1,4 @@
-interface StudentName {
+export interface StudentName {
   firstName: string;
   lastInitial: string;
 }
@@ -17,4 +17,11 @@ export function getStudentInitials({ firstName, lastInitial }: StudentName): str
 /** Orders names alphabetically, ignoring case and accents. */
 export function compareNames(left: string, right: string): number {
   return nameCollator.compare(left, right);
+}
+
+/** Returns a copy of `students` in the alphabetical order of their display names. */
+export function sortStudents<Student extends StudentName>(students: readonly Student[]): Student[] {
+  return [...students].sort((left, right) =>
+    compareNames(formatStudentName(left), formatStudentName(right)),
+  );
 }

@@ -1,4 +1,5 @@
 import type { ApiClient } from '@chalkline/api';
+import type { SoundSchedule } from '@chalkline/domain';
 import type { Report } from '@chalkline/reports';
 import type { KeyValueStorage } from '@chalkline/sync';
 import type { ComponentType } from 'react';
@@ -6,6 +7,11 @@ import type { ComponentType } from 'react';
 export interface NetworkMonitor {
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribe: (listener: (isOnline: boolean) => void) => () => void;
+}
+
+export interface LiveUpdates {
+  /** Calls `onChange` when the server may hold new rows. Returns the unsubscribe function. */
+  subscribe: (token: string, onChange: () => void) => () => void;
 }
 
 export interface Printer {
@@ -19,6 +25,34 @@ export interface FileSharing {
   /** Writes a temporary file and returns its URI. */
   createTextFile: (text: string, fileName: string) => Promise<string>;
   shareFile: (uri: string, mimeType: string) => Promise<void>;
+}
+
+/** The offsets of `beeps` are positions in the track. */
+export interface TrackRequest extends SoundSchedule {
+  /** Shown on the lock screen. */
+  title: string;
+}
+
+export interface AudioTrack {
+  getPositionS: () => number;
+  isPlaying: () => boolean;
+  /** Resolves once playback has begun, and rejects when it cannot, as during a call. */
+  playFrom: (positionS: number) => Promise<void>;
+  pause: () => void;
+  /** Calls `listener` during playback and when it stops. Returns the unsubscribe function. */
+  subscribe: (listener: () => void) => () => void;
+  /** Stops playback and deletes the track's file. */
+  release: () => void;
+}
+
+export interface AudioService {
+  /** Renders the beeps to one track, which can play in the background beside other tracks. */
+  loadTrack: (request: TrackRequest) => Promise<AudioTrack>;
+}
+
+export interface VolumeMonitor {
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribe: (listener: (isMuted: boolean) => void) => () => void;
 }
 
 export interface DatePickerProps {
@@ -37,7 +71,11 @@ export interface Services {
   getNow: () => number;
   generateId: () => string;
   network: NetworkMonitor;
+  liveUpdates: LiveUpdates;
+  openUrl: (url: string) => Promise<unknown>;
   triggerHaptic: () => void;
+  audio: AudioService;
+  volume: VolumeMonitor;
   printer: Printer;
   fileSharing: FileSharing;
   /** Rendered by the sheet host while a date is being chosen. */

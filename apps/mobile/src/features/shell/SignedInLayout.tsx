@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ReadErrorScreen } from '@/components/ErrorScreens';
 import { SheetHost } from '@/components/sheets';
 import { LoadingState, Screen } from '@/components/ui';
+import { RunningClocksHost } from '@/features/runningClocks/RunningClocksHost';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSyncEngine } from '@/hooks/useRuntime';
 import { HeaderlessStack } from './HeaderlessStack';
@@ -22,7 +23,7 @@ export function SignedInLayout(): ReactElement {
     // Closing empties the store, so that the next teacher to sign in never sees these rows.
     return () => void syncEngine.close({ removeData: 'never' });
   }, [syncEngine, teacherId, token]);
-  useSyncTriggers();
+  useSyncTriggers(token);
 
   if (status === 'error' && teacherId && token) {
     return <ReadErrorScreen onRetry={() => void syncEngine.open({ teacherId, token })} />;
@@ -37,7 +38,9 @@ export function SignedInLayout(): ReactElement {
   return (
     <>
       <SheetHost>
-        <HeaderlessStack />
+        <RunningClocksHost>
+          <HeaderlessStack />
+        </RunningClocksHost>
       </SheetHost>
       <StorageErrorBanner />
     </>
