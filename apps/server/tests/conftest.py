@@ -1,4 +1,3 @@
-import os
 from uuid import uuid4
 
 import pytest
@@ -9,25 +8,23 @@ from chalkline.services import Services
 from chalkline.settings import Settings
 from dev.databases import create_temporary_database, delete_redis_keys, migrate_database
 from tests.support.device import sign_up
+from tests.support.network import TEST_DATABASE_URL, TEST_REDIS_URL
 from tests.support.rows import build_class, build_student
 
 pytest_plugins = ["tests.support.fixtures"]
-
-SERVER_URL = os.environ.get("TEST_DATABASE_URL", "mysql://root@127.0.0.1:3306")
-REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/0")
 
 
 @pytest.fixture(scope="session")
 def build_settings():
     """Builds settings for the run's database, each with a Redis key prefix of its own."""
     run_prefix = f"chalkline-test-{uuid4().hex}"
-    with create_temporary_database(SERVER_URL) as database_url:
+    with create_temporary_database(TEST_DATABASE_URL) as database_url:
 
         def build(**overrides):
             defaults = {
                 "database_url": database_url,
                 "secret_key": "test-secret-key-of-at-least-32-bytes",
-                "redis_url": REDIS_URL,
+                "redis_url": TEST_REDIS_URL,
                 "redis_key_prefix": f"{run_prefix}:{uuid4().hex}",
                 "bcrypt_log_rounds": 4,
                 "rate_limits_enabled": False,
@@ -36,7 +33,7 @@ def build_settings():
 
         migrate_database(create_app(build(), Services()))
         yield build
-    delete_redis_keys(REDIS_URL, run_prefix)
+    delete_redis_keys(TEST_REDIS_URL, run_prefix)
 
 
 @pytest.fixture(scope="session")

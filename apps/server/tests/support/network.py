@@ -1,8 +1,12 @@
+import os
 import socket
 import time
 from types import SimpleNamespace
 
 import requests
+
+TEST_DATABASE_URL = os.environ.get("TEST_DATABASE_URL", "mysql://root@127.0.0.1:3306")
+TEST_REDIS_URL = os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/0")
 
 
 def find_free_port():
