@@ -71,6 +71,15 @@ const lightColors: Colors = {
 /** Colours of the logo and the illustrations, equal in both schemes. */
 export const illustrationColors = { track: '#ff7a52', field: '#2f9e6e', line: '#ffffff' };
 
+/** Colours of the impact marker's court, equal in both schemes. */
+export const courtColors = {
+  surface: '#14463c',
+  middleZone: '#175347',
+  line: '#c6f0e0',
+  impact: '#4ade80',
+  impactOutline: '#06231c',
+};
+
 export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const radius = { sm: 8, md: 12, lg: 16, xl: 24, pill: 999 };
 export const sizes = {

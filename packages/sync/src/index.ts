@@ -1,5 +1,6 @@
 export type { SyncEngineOptions } from './engine/dependencies';
 export { createSyncEngine, type RemoveData, type SyncEngine } from './engine/syncEngine';
+export { isSameValue } from './isSameValue';
 export type { LoadStatus, SyncErrorKind } from './state/actions';
 export type { FailedItem, OutboxItem } from './state/outbox';
 export { syncReducer, type SyncRootState, type SyncState } from './state/reducer';

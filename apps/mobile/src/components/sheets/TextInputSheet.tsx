@@ -12,6 +12,8 @@ interface TextInputSheetProps {
   maxLength: number;
   isOptional?: boolean;
   multiline?: boolean;
+  /** Returns the message that refuses the trimmed text, or undefined to accept it. */
+  getError?: (text: string) => string | undefined;
   /** Receives the trimmed text. */
   onSave: (text: string) => void;
 }
@@ -21,6 +23,7 @@ export function TextInputSheet({
   title,
   initialText = '',
   isOptional,
+  getError,
   onSave,
   ...fieldProps
 }: TextInputSheetProps): ReactElement {
@@ -29,9 +32,10 @@ export function TextInputSheet({
   const [text, setText] = useState(initialText);
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isMissing = !isOptional && text.trim() === '';
+  const error = isMissing ? t('common.required') : getError?.(text.trim());
   const submit = (): void => {
     setWasSubmitted(true);
-    if (isMissing) return;
+    if (error) return;
     closeSheet();
     onSave(text.trim());
   };
@@ -41,7 +45,7 @@ export function TextInputSheet({
         {...fieldProps}
         autoFocus
         value={text}
-        error={wasSubmitted && isMissing ? t('common.required') : undefined}
+        error={wasSubmitted ? error : undefined}
         onChangeText={setText}
         onSubmitEditing={submit}
       />

@@ -3,12 +3,14 @@ import { createThemedStyles, radius, sizes } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+const ICON_COLORS = { filled: 'text', plain: 'textSecondary', accent: 'onAccentFill' } as const;
+
 interface IconButtonProps {
   icon: IconName;
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
-  variant?: 'filled' | 'plain';
+  variant?: keyof typeof ICON_COLORS;
   size?: number;
   disabled?: boolean;
 }
@@ -22,7 +24,6 @@ export function IconButton({
   disabled,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
-  const isFilled = variant === 'filled';
   return (
     <Touchable
       aria-label={label}
@@ -31,11 +32,11 @@ export function IconButton({
       style={[
         styles.button,
         { width: size, height: size },
-        isFilled && styles.filled,
+        variant !== 'plain' && styles[variant],
         disabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} color={isFilled ? 'text' : 'textSecondary'} />
+      <Icon name={icon} color={ICON_COLORS[variant]} />
     </Touchable>
   );
 }
@@ -43,5 +44,6 @@ export function IconButton({
 const useStyles = createThemedStyles((colors) => ({
   button: { borderRadius: radius.md, alignItems: 'center', justifyContent: 'center' },
   filled: { backgroundColor: colors.control },
+  accent: { backgroundColor: colors.accentFill },
   disabled: { opacity: 0.4 },
 }));

@@ -3,6 +3,7 @@ export { attendance } from './attendance';
 export { classes } from './classes';
 export { clock } from './clock';
 export { common } from './common';
+export { marking } from './marking';
 export { records } from './records';
 export { savedTeams } from './savedTeams';
 export { scores } from './scores';

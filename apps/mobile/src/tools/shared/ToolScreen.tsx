@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { MenuItem } from '@/components/sheets';
 import { IconButton, Screen, type ScreenProps } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
@@ -10,6 +11,8 @@ interface ToolScreenProps extends ScreenProps {
   title: string;
   /** Hides the print button, while a clock runs or settings are edited. */
   hidesExport?: boolean;
+  /** Appended to the export menu. */
+  exportItems?: MenuItem[];
 }
 
 /** A Screen whose header names the session and, once there is a report, offers to export it. */
@@ -17,6 +20,7 @@ export function ToolScreen({
   context,
   actions,
   hidesExport,
+  exportItems,
   ...screenProps
 }: ToolScreenProps): ReactElement {
   const { t } = useLocale();
@@ -33,7 +37,7 @@ export function ToolScreen({
             <IconButton
               icon="printer-outline"
               label={t('common.export.open')}
-              onPress={() => openExportMenu(buildReport())}
+              onPress={() => openExportMenu(buildReport(), exportItems)}
             />
           )}
         </>

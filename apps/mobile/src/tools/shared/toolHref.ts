@@ -5,10 +5,12 @@ import type { Href } from 'expo-router';
 export function getToolHref(
   classId: string,
   instance: Pick<ToolInstanceRow, 'id' | 'tool' | 'sessionId'>,
+  furtherParams: Record<string, string> = {},
 ): Href {
   return {
     pathname: '/classes/[classId]/tools/[toolId]',
     params: {
+      ...furtherParams,
       classId,
       toolId: instance.tool,
       sessionId: instance.sessionId,

@@ -31,6 +31,12 @@ export interface ToolWriter<Instance extends ToolInstanceRow> {
   ) => RowChange;
   /** Returns no change when the student has no Result in this instance. */
   buildResultDeletion: (studentId: string) => RowChange[];
+  /** `buildResultChange`, or `buildResultDeletion` if `payload` is null. */
+  buildResultUpdate: <Tool extends ResultTool>(
+    studentId: string,
+    tool: Tool,
+    payload: ResultOf<Tool>['payload'] | null,
+  ) => RowChange[];
 }
 
 /** Builds and writes a tool's rows. Each builder reads the store when it is called. */
@@ -42,7 +48,7 @@ export function useToolWriter<Instance extends ToolInstanceRow>({
   const { services, store, syncEngine } = useRuntime();
   const record = useRecorder(instanceId);
 
-  return {
+  const writer: ToolWriter<Instance> = {
     record,
     write: (changes) => syncEngine.writeRows(changes),
     buildInstanceChange: (fields) => {
@@ -78,5 +84,10 @@ export function useToolWriter<Instance extends ToolInstanceRow>({
       const result = selectRow(store.getState(), 'result', deriveResultId(instanceId, studentId));
       return result ? [{ table: 'result', row: { ...result, deleted: true } }] : [];
     },
+    buildResultUpdate: (studentId, tool, payload) =>
+      payload
+        ? [writer.buildResultChange(studentId, tool, payload)]
+        : writer.buildResultDeletion(studentId),
   };
+  return writer;
 }

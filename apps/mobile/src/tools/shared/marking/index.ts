@@ -1,0 +1,12 @@
+export { ClassTable } from './ClassTable';
+export { ItemPager } from './ItemPager';
+export { LabelListEditor } from './LabelListEditor';
+export { MarkingFooter } from './MarkingFooter';
+export { buildRosterTable } from './rosterTable';
+export { ScrollArea } from './ScrollArea';
+export { SetupScreen } from './SetupScreen';
+export { NobodyPresent, StudentSelector, useSelectedStudent } from './StudentSelector';
+export { UnavailableStudentRow } from './UnavailableStudentRow';
+export { useLabelList } from './useLabelList';
+export { useResultCorrection } from './useResultCorrection';
+export { useSettingsSaver } from './useSettingsSaver';
