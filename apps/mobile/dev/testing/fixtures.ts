@@ -1,6 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { ApiClient, Schemas } from '@chalkline/api';
-import { addCalendarDays, getSchoolYear, toCalendarDate, toTimestamp } from '@chalkline/domain';
+import {
+  addCalendarDays,
+  deriveSwimStepId,
+  SWIM_STEP_NUMBERS,
+  getSchoolYear,
+  toCalendarDate,
+  toTimestamp,
+} from '@chalkline/domain';
 import type { RowChange } from '@chalkline/sync';
 
 // In alphabetical order, so that an index here is also an index in the roster.
@@ -90,4 +97,13 @@ export async function pushChanges(
     if (rejection)
       throw new Error(`The server rejected a fixture row: ${JSON.stringify(rejection)}`);
   }
+}
+
+/** Validates steps 1 to `stepCount` of a student, 30 days ago. */
+export function buildSwimSteps(studentId: string, stepCount: number): RowChange[] {
+  const validatedAt = addCalendarDays(toCalendarDate(Date.now()), -30);
+  return SWIM_STEP_NUMBERS.slice(0, stepCount).map((stepNo) => ({
+    table: 'swimStep',
+    row: { id: deriveSwimStepId(studentId, stepNo), studentId, stepNo, validatedAt },
+  }));
 }

@@ -1,10 +1,20 @@
 import type { ResultTool } from '@chalkline/domain';
+import { counterTool } from './counter';
+import { impactsTool } from './impacts';
+import { observationTool } from './observation';
 import { scoresTool } from './scores';
 import { summaryResult } from './summary';
+import { swimmingTool } from './swimming';
 import type { ResultDefinition, ToolDefinition } from './types';
 
 /** The tool grid, in display order: timing tools, scoring tools, team tools. */
-export const TOOLS: readonly ToolDefinition[] = [scoresTool];
+export const TOOLS: readonly ToolDefinition[] = [
+  scoresTool,
+  observationTool,
+  impactsTool,
+  counterTool,
+  swimmingTool,
+];
 
 export const RESULT_DEFINITIONS: readonly ResultDefinition[] = [
   ...TOOLS.flatMap((tool) => tool.result ?? []),

@@ -1,0 +1,73 @@
+import { formatStudentName, getStepDate, SWIM_STEP_NUMBERS } from '@chalkline/domain';
+import type { ReactElement } from 'react';
+import { Sheet, useSheets } from '@/components/sheets';
+import { Avatar, Card, Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { UndoButton } from '@/components/UndoButton';
+import { useToday } from '@/hooks/useClockValue';
+import { useLocale } from '@/hooks/useLocale';
+import { useRecorder } from '@/hooks/useRecorder';
+import { useChildRows, useRow } from '@/hooks/useRows';
+import { PrintCertificateButton } from './PrintCertificateButton';
+import { SwimChecklist } from './SwimChecklist';
+import { formatSwimStatus, StepIcon, SwimBadge } from './SwimProgress';
+import { useSwimWriter } from './useSwimWriter';
+
+/** Corrects the steps outside a session: a validation is dated today and writes no Result. */
+function SwimChecklistSheet({ studentId }: { studentId: string }): ReactElement {
+  const { t } = useLocale();
+  const student = useRow('student', studentId);
+  const classRow = useRow('class', student?.classId);
+  const undoScopeId = `swimming:${studentId}`;
+  const writer = useSwimWriter(useToday(), useRecorder(undoScopeId));
+  if (!student || !classRow)
+    return <Sheet title={t('swimming.title')} message={t('common.errors.notFoundMessage')} />;
+
+  const swimmer = { id: studentId, name: formatStudentName(student) };
+  return (
+    <Sheet
+      title={t('swimming.title')}
+      footer={
+        <Row align="stretch">
+          <UndoButton scopeId={undoScopeId} />
+          <PrintCertificateButton classRow={classRow} swimmer={swimmer} />
+        </Row>
+      }
+    >
+      <SwimChecklist swimmer={swimmer} writer={writer} />
+    </Sheet>
+  );
+}
+
+/** The student folder's card: the state of each step, and a tap for their names and dates. */
+export function SwimmingSection({ studentId }: { studentId: string }): ReactElement {
+  const locale = useLocale();
+  const sheets = useSheets();
+  const steps = useChildRows('swimStep', studentId);
+  const title = locale.t('swimming.title');
+  return (
+    <Touchable
+      aria-label={`${title}, ${formatSwimStatus(steps, locale)}`}
+      onPress={() => sheets.open(<SwimChecklistSheet studentId={studentId} />)}
+    >
+      <Card>
+        <Row>
+          <Avatar icon="swim" tone="info" />
+          <Column fill>
+            <Text variant="strong">{title}</Text>
+          </Column>
+          <SwimBadge steps={steps} />
+          <Icon name="chevron-right" color="textSecondary" />
+        </Row>
+        <Row gap="none" justify="space-between">
+          {SWIM_STEP_NUMBERS.map((stepNo) => (
+            <StepIcon
+              key={stepNo}
+              stepNo={stepNo}
+              isValidated={getStepDate(steps, stepNo) !== null}
+            />
+          ))}
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
