@@ -1,6 +1,7 @@
 import type { ResultTool } from '@chalkline/domain';
 import { counterTool } from './counter';
 import { impactsTool } from './impacts';
+import { lapsTool } from './laps';
 import { observationTool } from './observation';
 import { scoresTool } from './scores';
 import { summaryResult } from './summary';
@@ -9,6 +10,7 @@ import type { ResultDefinition, ToolDefinition } from './types';
 
 /** The tool grid, in display order: timing tools, scoring tools, team tools. */
 export const TOOLS: readonly ToolDefinition[] = [
+  lapsTool,
   scoresTool,
   observationTool,
   impactsTool,

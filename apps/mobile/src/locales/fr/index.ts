@@ -5,6 +5,7 @@ export { clock } from './clock';
 export { common } from './common';
 export { counter } from './counter';
 export { impacts } from './impacts';
+export { laps } from './laps';
 export { marking } from './marking';
 export { observation } from './observation';
 export { records } from './records';

@@ -1,3 +1,5 @@
+export { filterParticipants, toParticipantIds } from './participantIds';
+export { StartModeField } from './StartModeField';
 export { formatReportSubtitle, formatSessionLabel } from './sessionLabel';
 export { buildTableReport } from './tableReport';
 export * from './teams';

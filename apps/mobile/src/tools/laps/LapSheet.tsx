@@ -1,0 +1,118 @@
+import {
+  formatStudentName,
+  summarizeLaps,
+  type LapAnalysis,
+  type ResultOf,
+} from '@chalkline/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Sheet } from '@/components/sheets';
+import { Button, Column, Divider, Icon, Row, Text, Touchable } from '@/components/ui';
+import { useLocale } from '@/hooks/useLocale';
+import { useRow } from '@/hooks/useRows';
+import { sizes, spacing } from '@/theme';
+import { DeviationBand } from './DeviationBand';
+import {
+  describeLap,
+  formatDifference,
+  formatIntensity,
+  formatLapTime,
+  formatPace,
+  getLapTone,
+  getVerdict,
+  VERDICT_ICONS,
+} from './lapFormat';
+import { LapOverview } from './LapOverview';
+import { useLapCorrections } from './useLapCorrections';
+
+/** Shows one student's laps and corrects them. */
+export function LapSheet({ result }: { result: ResultOf<'lap'> }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const student = useRow('student', result.studentId);
+  const storedResult = useRow('result', result.id);
+  // Removing the only lap deletes the Result while this sheet is open.
+  const currentResult =
+    storedResult?.tool === 'lap'
+      ? storedResult
+      : { ...result, payload: { ...result.payload, lapTimesS: [] } };
+  const name = student ? formatStudentName(student) : t('laps.title');
+  const { openLapMenu, openAddLap } = useLapCorrections(currentResult, name);
+  const { payload } = currentResult;
+  const { laps } = summarizeLaps(payload);
+  const masText = payload.masKmh
+    ? t('laps.mas', { value: locale.formatNumber(payload.masKmh, 1) })
+    : t('laps.noMas');
+
+  return (
+    <Sheet title={name} message={`${formatPace(payload, locale)} · ${masText}`}>
+      <LapOverview payload={payload} />
+      <Column gap="none">
+        <Text variant="caption" color="textSecondary" style={styles.hint}>
+          {t(laps.length > 0 ? 'laps.correction.hint' : 'laps.results.noLaps')}
+        </Text>
+        {laps.map((lap, index) => (
+          <LapRow key={index} lap={lap} number={index + 1} onPress={() => openLapMenu(index)} />
+        ))}
+      </Column>
+      {openAddLap && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="plus"
+          label={t('laps.correction.add')}
+          onPress={openAddLap}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+interface LapRowProps {
+  lap: LapAnalysis;
+  number: number;
+  onPress: () => void;
+}
+
+function LapRow({ lap, number, onPress }: LapRowProps): ReactElement {
+  const locale = useLocale();
+  const { comparison } = lap;
+  const tone = getLapTone(lap);
+  return (
+    <>
+      <Divider />
+      <Touchable aria-label={describeLap(lap, number, locale)} onPress={onPress} style={styles.row}>
+        <Column gap="none" fill>
+          <Text variant="strong">{locale.t('laps.lap', { number })}</Text>
+          <Text variant="caption" color="textSecondary">
+            {formatIntensity(lap, locale)}
+          </Text>
+        </Column>
+        {comparison && <DeviationBand deviation={comparison.deviation} />}
+        {comparison && (
+          <Row gap="xs" justify="flex-end" style={styles.difference}>
+            <Icon name={VERDICT_ICONS[getVerdict(comparison)]} size={12} color={tone} />
+            <Text variant="label" color={tone}>
+              {formatDifference(comparison, locale)}
+            </Text>
+          </Row>
+        )}
+        <Text variant="value" color={tone} align="right" style={styles.time}>
+          {formatLapTime(lap.timeS, locale)}
+        </Text>
+      </Touchable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingBottom: spacing.sm },
+  row: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  difference: { minWidth: 68 },
+  time: { minWidth: 52 },
+});

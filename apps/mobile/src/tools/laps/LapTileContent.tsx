@@ -1,0 +1,96 @@
+import type { LapAnalysis } from '@chalkline/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTileSize } from '@/components/studentGrid';
+import { Icon, Row, Text } from '@/components/ui';
+import type { TextProps } from '@/components/ui/Text';
+import { useLocale } from '@/hooks/useLocale';
+import { spacing } from '@/theme';
+import {
+  formatDifference,
+  formatLapTime,
+  getLapTone,
+  getVerdict,
+  VERDICT_ICONS,
+} from './lapFormat';
+
+const MAX_FONT_SCALE = 1.15;
+const LARGE_TILE = { width: 108, height: 78 };
+const THREE_LINE_TILE_HEIGHT = 54;
+
+function TileText(props: TextProps): ReactElement {
+  return <Text numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
+
+interface LapTileContentProps {
+  name: string;
+  lap: LapAnalysis;
+  lapNumber: number;
+  isFinished: boolean;
+}
+
+/** A student's latest lap. A small tile shortens the lap number; the smallest omits the target. */
+export function LapTileContent({
+  name,
+  lap,
+  lapNumber,
+  isFinished,
+}: LapTileContentProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const size = useTileSize();
+  const fontScale = Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
+  const isLarge =
+    size.width >= LARGE_TILE.width * fontScale && size.height >= LARGE_TILE.height * fontScale;
+  const hasThreeLines = size.height >= THREE_LINE_TILE_HEIGHT * fontScale;
+  const { comparison } = lap;
+  const tone = getLapTone(lap);
+  const timeText = formatLapTime(lap.timeS, locale);
+  const differenceText = comparison ? formatDifference(comparison, locale) : t('laps.noMas');
+
+  return (
+    <View style={isLarge ? styles.largeContent : styles.content}>
+      <TileText variant={isLarge ? 'strong' : 'label'} ellipsizeMode="middle">
+        {name}
+      </TileText>
+      {hasThreeLines && (
+        <TileText variant="figure" color={tone} style={isLarge ? styles.largeTime : styles.time}>
+          {timeText}
+          {comparison && (
+            <TileText
+              variant="caption"
+              color="textSecondary"
+              style={isLarge ? styles.largeTarget : styles.target}
+            >
+              {`\u200A/${formatLapTime(comparison.targetS, locale)}`}
+            </TileText>
+          )}
+        </TileText>
+      )}
+      <Row gap="xxs">
+        {comparison && <Icon name={VERDICT_ICONS[getVerdict(comparison)]} size={10} color={tone} />}
+        <TileText variant={hasThreeLines ? 'small' : 'label'} color={tone} style={styles.status}>
+          {hasThreeLines ? differenceText : timeText}
+        </TileText>
+        {isFinished ? (
+          <Icon name="flag-checkered" size={14} />
+        ) : (
+          <TileText variant="small" color="textSecondary" style={styles.lapNumber}>
+            {t(isLarge ? 'laps.lap' : 'laps.shortLap', { number: lapNumber })}
+          </TileText>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignSelf: 'stretch', paddingHorizontal: 3 },
+  largeContent: { alignSelf: 'stretch', paddingHorizontal: 6, gap: spacing.xxs },
+  time: { fontSize: 17, lineHeight: 19 },
+  largeTime: { fontSize: 24, lineHeight: 28 },
+  target: { fontSize: 11, letterSpacing: -0.3 },
+  largeTarget: { letterSpacing: 0 },
+  status: { flex: 1, letterSpacing: -0.3 },
+  lapNumber: { flexShrink: 0, letterSpacing: -0.3 },
+});

@@ -1,0 +1,68 @@
+import { findLapTargetS, groupByMas } from '@chalkline/domain';
+import type { ReactElement } from 'react';
+import { Column, IconButton, ListCard, ListRow, SectionHeader, Text } from '@/components/ui';
+import { useLocale } from '@/hooks/useLocale';
+import { useReportExport } from '@/hooks/useReportExport';
+import type { RosterEntry } from '@/hooks/useRoster';
+import type { SessionContext } from '../types';
+import { formatLapSeconds, type LapsSettings } from './lapFormat';
+import { useRunners } from './latestMas';
+import { buildPaceReport } from './paceReport';
+
+interface PaceTableProps {
+  context: SessionContext;
+  settings: LapsSettings;
+  participants: readonly RosterEntry[];
+}
+
+/** The target lap time of each group of students with the same MAS, and its print button. */
+export function PaceTable({ context, settings, participants }: PaceTableProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const { openExportMenu } = useReportExport();
+  const groups = groupByMas(useRunners(participants));
+  return (
+    <Column>
+      <SectionHeader
+        title={t('laps.paceTable.title')}
+        subtitle={t('laps.paceTable.subtitle')}
+        action={
+          <IconButton
+            icon="printer-outline"
+            label={t('laps.paceTable.print')}
+            onPress={() =>
+              openExportMenu(buildPaceReport({ ...context, locale }, settings, groups))
+            }
+          />
+        }
+      />
+      <ListCard>
+        {groups.map(({ masKmh, students }) => {
+          const names = students.map((student) => student.name).join(', ');
+          const targetS = findLapTargetS({ ...settings, masKmh });
+          if (masKmh === null || targetS === null) {
+            const subtitle = `${names}\n${t('laps.paceTable.noMasHint')}`;
+            return <ListRow key="none" title={t('laps.noMas')} subtitle={subtitle} />;
+          }
+          return (
+            <ListRow
+              key={masKmh}
+              title={t('laps.mas', { value: locale.formatNumber(masKmh, 1) })}
+              subtitle={names}
+              trailing={
+                <Column gap="none" align="flex-end">
+                  <Text variant="value" color="accent">
+                    {locale.formatDuration(targetS)}
+                  </Text>
+                  <Text variant="caption" color="textSecondary">
+                    {formatLapSeconds(targetS, locale)}
+                  </Text>
+                </Column>
+              }
+            />
+          );
+        })}
+      </ListCard>
+    </Column>
+  );
+}

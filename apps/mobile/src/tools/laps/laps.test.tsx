@@ -1,0 +1,191 @@
+import { buildClassFixture } from '@dev/testing/fixtures';
+import { buildMasChanges } from '@dev/testing/masFixtures';
+import { advanceTime, pressButton, renderApp, typeOnKeypad } from '@dev/testing/renderApp';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+const LEAD_IN_MS = 3_000;
+
+/** Adam has a MAS of 12, so his target over the default 200 m is 60 s. Alice has none. */
+async function openLaps() {
+  const fixture = buildClassFixture({ studentCount: 3, excusedIndexes: [2] });
+  const app = await renderApp({
+    changes: [...fixture.changes, ...buildMasChanges(fixture.studentIds, [12])],
+    url: `/classes/${fixture.classId}`,
+  });
+  await pressButton('Laps');
+  const getLaps = () =>
+    app
+      .getClassRows('result', fixture.classId)
+      .flatMap((result) => (result.tool === 'lap' ? [result.payload.lapTimesS] : []));
+  return { app, fixture, getLaps };
+}
+
+async function start() {
+  await pressButton('Start');
+  await advanceTime(LEAD_IN_MS);
+}
+
+/** Moves the clock without running every poll of the clock's text. */
+function skipTime(durationS: number) {
+  jest.setSystemTime(Date.now() + durationS * 1000);
+}
+
+async function timeLaps(name: string, lapTimesS: number[]) {
+  for (const timeS of lapTimesS) {
+    skipTime(timeS);
+    await pressButton(new RegExp(`^${name}`));
+  }
+}
+
+async function openAdamsLaps() {
+  await fireEvent(screen.getByRole('button', { name: /^Adam/ }), 'longPress');
+}
+
+async function finish() {
+  await pressButton('Finish');
+  await pressButton('Finish');
+}
+
+test('400 m at 100% gives a student with a MAS of 12 a target of 120 s', async () => {
+  await openLaps();
+  await pressButton('Lap distance, 200 m');
+  await typeOnKeypad('400');
+  await pressButton('Save');
+  expect(screen.getByText('120 s')).toBeOnTheScreen();
+});
+
+test('a tile shows the lap time, the target and the signed difference', async () => {
+  await openLaps();
+  await start();
+  await timeLaps('Adam', [65]);
+  expect(
+    screen.getByRole('button', { name: 'Adam B., Lap 1, 1:05, target 1:00, +5 s, too slow' }),
+  ).toBeOnTheScreen();
+});
+
+test('a student without a MAS is timed without a target', async () => {
+  await openLaps();
+  await start();
+  await timeLaps('Alice', [65]);
+  expect(screen.getByRole('button', { name: 'Alice R., Lap 1, 1:05, No MAS' })).toBeOnTheScreen();
+});
+
+test('an excused student cannot be tapped', async () => {
+  await openLaps();
+  await start();
+  expect(screen.getByRole('button', { name: 'Amir K., Excused' })).toBeDisabled();
+});
+
+test('a double tap is not a lap', async () => {
+  const { getLaps } = await openLaps();
+  await start();
+  await timeLaps('Adam', [60, 0.4]);
+  expect(getLaps()).toEqual([[60]]);
+});
+
+test('undo removes the lap, and the next tap still measures from the start', async () => {
+  const { getLaps } = await openLaps();
+  await start();
+  await timeLaps('Adam', [20]);
+  await pressButton('Undo Adam B.');
+  await timeLaps('Adam', [40]);
+  expect(getLaps()).toEqual([[60]]);
+});
+
+test('a pause is not part of a lap', async () => {
+  const { getLaps } = await openLaps();
+  await start();
+  skipTime(30);
+  await pressButton('Pause');
+  await timeLaps('Adam', [100]);
+  await pressButton('Resume');
+  await timeLaps('Adam', [31]);
+  expect(getLaps()).toEqual([[61]]);
+});
+
+test('with a staggered start, the first tap starts the student', async () => {
+  const { getLaps } = await openLaps();
+  await fireEvent.press(await screen.findByRole('radio', { name: /Staggered/ }));
+  await start();
+  await timeLaps('Adam', [15, 58]);
+  expect(getLaps()).toEqual([[58]]);
+});
+
+test('finishing leaves no Result for a student who started and ran no lap', async () => {
+  const { getLaps } = await openLaps();
+  await fireEvent.press(await screen.findByRole('radio', { name: /Staggered/ }));
+  await start();
+  await timeLaps('Adam', [15]);
+  await finish();
+  expect(await screen.findByText('No laps timed')).toBeOnTheScreen();
+  expect(getLaps()).toEqual([]);
+});
+
+test('a tap after the last lap adds none', async () => {
+  const { getLaps } = await openLaps();
+  await pressButton('Increase Laps');
+  await start();
+  await timeLaps('Adam', [60, 60]);
+  expect(getLaps()).toEqual([[60]]);
+});
+
+test('a missed tap is corrected by splitting the lap', async () => {
+  const { getLaps } = await openLaps();
+  await start();
+  await timeLaps('Adam', [124]);
+  await openAdamsLaps();
+  await pressButton(/^Lap 1/);
+  await pressButton(/^I missed a tap/);
+  expect(getLaps()).toEqual([[62, 62]]);
+});
+
+test('an extra tap is corrected by joining two laps', async () => {
+  const { getLaps } = await openLaps();
+  await start();
+  await timeLaps('Adam', [20, 41]);
+  await openAdamsLaps();
+  await pressButton(/^Lap 1/);
+  await pressButton(/^This tap was extra/);
+  expect(getLaps()).toEqual([[61]]);
+});
+
+test('a lap can be added after the finish', async () => {
+  const { getLaps } = await openLaps();
+  await start();
+  await timeLaps('Adam', [60]);
+  await finish();
+  await pressButton(/^Adam B., 1 lap/);
+  await pressButton('Add a lap');
+  await typeOnKeypad('1:02');
+  await pressButton('Save');
+  expect(getLaps()).toEqual([[60, 62]]);
+});
+
+test('correcting the distance updates the targets of laps already timed', async () => {
+  await openLaps();
+  await start();
+  await timeLaps('Adam', [75]);
+  await pressButton('Settings');
+  await pressButton('Increase Lap distance');
+  await pressButton('Save');
+  expect(screen.getByRole('button', { name: /^Adam.*target 1:15, 0 s/ })).toBeOnTheScreen();
+});
+
+test('a run continues after a relaunch', async () => {
+  const { app, fixture } = await openLaps();
+  await start();
+  await timeLaps('Adam', [60]);
+  await app.relaunch(`/classes/${fixture.classId}`);
+  await pressButton('Laps');
+  expect(await screen.findByRole('button', { name: /^Adam B., Lap 1, 1:00/ })).toBeOnTheScreen();
+});
+
+test('the CSV export gives each lap in seconds', async () => {
+  const { app } = await openLaps();
+  await start();
+  await timeLaps('Adam', [58, 62]);
+  await finish();
+  await pressButton('Print or export');
+  await pressButton(/CSV/);
+  expect(app.services.createdTexts[0]).toContain('Adam B.,12.0,60.0,120.0,100,58.0,62.0');
+});

@@ -1,0 +1,49 @@
+import { buildClassFixture, createAccount, type Device } from '.';
+import { STUDENT_NAMES } from '../../apps/mobile/dev/testing/fixtures';
+import { buildMasChanges } from '../../apps/mobile/dev/testing/masFixtures';
+import type { Account } from './account';
+
+const EXCUSED_INDEX = 2;
+const MAS_VALUES_KMH = [12, 10.5, 11, 10, null, 12.5, 11.5, 9.5, 13];
+
+/** A class whose first student has a MAS of 12, whose third is excused and whose fifth has no MAS. */
+export function createRunnersAccount(studentCount: number): Promise<Account> {
+  const { studentIds, changes } = buildClassFixture({
+    studentCount,
+    excusedIndexes: [EXCUSED_INDEX],
+  });
+  const masValuesKmh = studentIds.map(
+    (_, index) => MAS_VALUES_KMH[index % MAS_VALUES_KMH.length] ?? null,
+  );
+  return createAccount([...changes, ...buildMasChanges(studentIds, masValuesKmh)]);
+}
+
+export function getPresentNames(studentCount: number): string[] {
+  return STUDENT_NAMES.slice(0, studentCount).filter((_, index) => index !== EXCUSED_INDEX);
+}
+
+/** Starts the clock and waits for the end of the lead-in. */
+export async function startClock(device: Device): Promise<void> {
+  await device.tap(device.t('common.start'));
+  await device.getControl(device.t('common.pause')).waitFor();
+  await device.getText(device.t('clock.getReady')).waitFor({ state: 'hidden' });
+}
+
+/** Taps the tile of each of `studentNames` once in each of `lapCount` laps of about a minute. */
+export async function timeLaps(
+  device: Device,
+  studentNames: readonly string[],
+  lapCount: number,
+): Promise<void> {
+  for (let lapIndex = 0; lapIndex < lapCount; lapIndex++) {
+    await device.page.clock.fastForward(56_000 + 3_000 * (lapIndex % 3));
+    for (const name of studentNames) {
+      await device.getControl(new RegExp(`^${name}`)).dispatchEvent('click');
+    }
+  }
+}
+
+export async function finishClock(device: Device): Promise<void> {
+  await device.tap(device.t('common.finish'));
+  await device.tap(device.t('common.finish'));
+}
