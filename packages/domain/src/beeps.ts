@@ -11,6 +11,8 @@ export interface SoundSchedule {
   beeps: readonly Beep[];
   /** Leaves other apps playing, which lets a locked Android phone stop the track. */
   mixesWithMusic?: boolean;
+  /** The clock shows the time left until the `end` beep instead of the elapsed time. */
+  isCountdown?: boolean;
 }
 
 export const LEAD_IN_S = 3;

@@ -14,10 +14,23 @@ class MasPayload(WireModel):
     vo2max: Quantity = Field(alias="vo2max")
 
 
+class LapTally(WireModel):
+    student_id: Uuid
+    lap_count: Count
+
+
 class SpeedTestSettings(WireModel):
+    """A null `studentIds` means every present student.
+
+    `unratedStudentIds` stopped with no MAS, and `lapTallies` precede a distance, so neither has
+    a Result.
+    """
+
     protocol: Literal["prog1", "prog2", "run12", "run6"]
     student_ids: list[Uuid] | None = None
     lap_distance_m: Quantity | None = None
+    lap_tallies: list[LapTally] | None = None
+    unrated_student_ids: list[Uuid] | None = None
 
 
 class MasResultRow(BaseResultRow):

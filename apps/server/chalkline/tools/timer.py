@@ -9,6 +9,7 @@ class TimerSettings(WireModel):
     work_s: Count
     rest_s: Count
     rounds: Count
+    mixes_with_music: bool | None = None
     splits_s: list[Quantity] | None = None
 
 
