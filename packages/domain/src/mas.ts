@@ -3,6 +3,9 @@ import { filterResults, sortByCreation } from './results';
 
 const VO2MAX_PER_KMH = 3.5;
 
+/** The limits of a MAS that the teacher types in. */
+export const MANUAL_MAS_RANGE_KMH = { min: 4, max: 25 };
+
 /** Returns VO₂max in ml/kg/min, rounded to 0.1. */
 export function calculateVo2max(masKmh: number): number {
   return Math.round(masKmh * (VO2MAX_PER_KMH * 10)) / 10;

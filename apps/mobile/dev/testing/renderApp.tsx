@@ -38,6 +38,13 @@ export async function advanceTime(durationMs: number): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
+/** Moves the clock without running the timers in between, as a locked phone does. */
+export async function skipTime(durationS: number): Promise<void> {
+  await advanceTime(0);
+  jest.setSystemTime(Date.now() + durationS * 1000);
+  await advanceTime(50);
+}
+
 async function launchApp(
   server: RenderedApp['server'],
   services: FakeServices,

@@ -33,9 +33,17 @@ export function useClockValue<Value extends string | number | boolean | null>(
 }
 
 /** Returns the elapsed time of `timerState`, rounded down to a multiple of `resolutionMs`. */
-export function useElapsedMs(timerState: TimerState, resolutionMs: number): number {
+export function useElapsedMs(
+  timerState: TimerState,
+  resolutionMs: number,
+  maxElapsedS = Infinity,
+): number {
   return useClockValue(
-    (nowMs) => Math.floor(getElapsedMs(timerState, nowMs) / resolutionMs) * resolutionMs,
+    (nowMs) =>
+      Math.min(
+        maxElapsedS * 1000,
+        Math.floor(getElapsedMs(timerState, nowMs) / resolutionMs) * resolutionMs,
+      ),
     getTimerStatus(timerState) === 'running' ? TIMER_POLL_INTERVAL_MS : null,
   );
 }

@@ -4,13 +4,17 @@ import { impactsTool } from './impacts';
 import { lapsTool } from './laps';
 import { observationTool } from './observation';
 import { scoresTool } from './scores';
+import { speedTestTool } from './speedTest';
 import { summaryResult } from './summary';
 import { swimmingTool } from './swimming';
+import { timerTool } from './timer';
 import type { ResultDefinition, ToolDefinition } from './types';
 
 /** The tool grid, in display order: timing tools, scoring tools, team tools. */
 export const TOOLS: readonly ToolDefinition[] = [
+  speedTestTool,
   lapsTool,
+  timerTool,
   scoresTool,
   observationTool,
   impactsTool,

@@ -1,12 +1,14 @@
 import type { StudentRow } from '@chalkline/api';
-import { calculateVo2max, formatStudentName, toTimestamp } from '@chalkline/domain';
+import {
+  calculateVo2max,
+  formatStudentName,
+  MANUAL_MAS_RANGE_KMH,
+  toTimestamp,
+} from '@chalkline/domain';
 import { KeypadSheet } from '@/components/keypad';
 import { useSheets } from '@/components/sheets';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
-
-const MIN_MAS_KMH = 4;
-const MAX_MAS_KMH = 25;
 
 /** Returns the function that opens the keypad for a MAS measured outside the app. */
 export function useEnterMas(student: StudentRow): () => void {
@@ -36,8 +38,8 @@ export function useEnterMas(student: StudentRow): () => void {
         message={t('records.enterMasMessage', { name: formatStudentName(student) })}
         mode="decimal"
         unit={t('records.masUnit')}
-        min={MIN_MAS_KMH}
-        max={MAX_MAS_KMH}
+        {...MANUAL_MAS_RANGE_KMH}
+
         onSave={saveMas}
       />,
     );

@@ -57,6 +57,7 @@ function ClockButton({ clock, isCompact }: ClockButtonProps): ReactElement {
   const detail = [isInterrupted && t('clock.noSound'), isPaused && t('clock.paused'), className]
     .filter(Boolean)
     .join(' · ');
+  const countdownFromS = clock.schedule?.isCountdown ? getScheduleDurationS(clock.schedule) : null;
   const tone = isInterrupted ? 'danger' : 'accent';
 
   const openClock = (): void => {
@@ -81,7 +82,12 @@ function ClockButton({ clock, isCompact }: ClockButtonProps): ReactElement {
           </Text>
         ) : null}
       </Column>
-      <ClockText variant="value" color={tone} timerState={clock.timerState} />
+      <ClockText
+        variant="value"
+        color={tone}
+        timerState={clock.timerState}
+        countdownFromS={countdownFromS ?? undefined}
+      />
       {!isCompact && <Icon name="chevron-right" color={tone} />}
     </Touchable>
   );

@@ -39,6 +39,10 @@ export function TabsLayout(): ReactElement {
         options={buildTabOptions(t('common.tabs.classes'), 'account-group')}
       />
       <Tabs.Screen
+        name="timer"
+        options={buildTabOptions(t('common.tabs.timer'), 'timer-outline')}
+      />
+      <Tabs.Screen
         name="settings"
         options={buildTabOptions(t('common.tabs.settings'), 'cog-outline')}
       />

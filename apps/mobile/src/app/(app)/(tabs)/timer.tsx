@@ -1,0 +1,1 @@
+export { TimerTabScreen as default } from '@/tools/timer/TimerTabScreen';

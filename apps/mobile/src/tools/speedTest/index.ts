@@ -1,0 +1,36 @@
+import { buildBeepSchedule, isProgressive, type ResultOf } from '@chalkline/domain';
+import type { ResultDefinition, ToolDefinition } from '../types';
+import { MasEditorSheet } from './MasEditorSheet';
+import { formatMasDetail, formatSpeed } from './masFormat';
+import { buildSpeedTestReport } from './speedTestReport';
+import { SpeedTestScreen } from './SpeedTestScreen';
+import type { SpeedTestInstance } from './speedTestSettings';
+
+const masResult: ResultDefinition<ResultOf<'mas'>> = {
+  tool: 'mas',
+  icon: 'run-fast',
+  tone: 'accent',
+  getName: ({ t }) => t('speedTest.mas'),
+  describe: ({ payload }, locale) => ({
+    title: locale.t(`speedTest.protocols.${payload.protocol}`),
+    detail: formatMasDetail(payload, locale),
+    value: formatSpeed(payload.masKmh, locale),
+  }),
+  getNumericValue: (result) => result.payload.masKmh,
+  EditorSheet: MasEditorSheet,
+};
+
+export const speedTestTool: ToolDefinition<SpeedTestInstance> = {
+  id: 'speedTest',
+  icon: 'run-fast',
+  tone: 'accent',
+  getName: ({ t }) => t('speedTest.name'),
+  getInstanceTitle: ({ settings }, { t }) => t(`speedTest.protocols.${settings.protocol}`),
+  Screen: SpeedTestScreen,
+  getSoundSchedule: ({ protocol }) => ({
+    beeps: buildBeepSchedule(protocol),
+    isCountdown: !isProgressive(protocol),
+  }),
+  buildReport: buildSpeedTestReport,
+  result: masResult,
+};

@@ -1,0 +1,50 @@
+import type { RosterEntry } from '@/hooks/useRoster';
+import type { ToolClock } from '../shared';
+import type { InstanceOf, ToolContext } from '../types';
+
+export type SpeedTestInstance = InstanceOf<'speedTest'>;
+export type SpeedTestSettings = SpeedTestInstance['settings'];
+export type SpeedTestContext = ToolContext<SpeedTestInstance>;
+export type SpeedTestClock = ToolClock<SpeedTestInstance>;
+
+export const DEFAULT_LAP_DISTANCE_M = 200;
+
+/** Returns the participants, and the excused and absent students, who stay visible. */
+export function filterListedStudents(
+  roster: readonly RosterEntry[],
+  { studentIds }: SpeedTestSettings,
+): RosterEntry[] {
+  return roster.filter(
+    ({ student, status }) => status !== 'present' || !studentIds || studentIds.includes(student.id),
+  );
+}
+
+export function getLapDistanceM(settings: SpeedTestSettings): number {
+  return settings.lapDistanceM || DEFAULT_LAP_DISTANCE_M;
+}
+
+export function getLapCount(settings: SpeedTestSettings, studentId: string): number {
+  return settings.lapTallies?.find((tally) => tally.studentId === studentId)?.lapCount ?? 0;
+}
+
+export function setLapCount(
+  settings: SpeedTestSettings,
+  studentId: string,
+  lapCount: number,
+): SpeedTestSettings {
+  const otherTallies = settings.lapTallies?.filter((tally) => tally.studentId !== studentId) ?? [];
+  return { ...settings, lapTallies: [...otherTallies, { studentId, lapCount }] };
+}
+
+export function isUnrated(settings: SpeedTestSettings, studentId: string): boolean {
+  return settings.unratedStudentIds?.includes(studentId) ?? false;
+}
+
+export function setUnrated(
+  settings: SpeedTestSettings,
+  studentId: string,
+  isStudentUnrated: boolean,
+): SpeedTestSettings {
+  const otherIds = settings.unratedStudentIds?.filter((id) => id !== studentId) ?? [];
+  return { ...settings, unratedStudentIds: isStudentUnrated ? [...otherIds, studentId] : otherIds };
+}

@@ -1,0 +1,94 @@
+import {
+  buildProgressivePayload,
+  calculateProgressiveMas,
+  getElapsedMs,
+  type ProgressiveProtocol,
+} from '@chalkline/domain';
+import { selectInstanceResults, selectRow, type RowChange } from '@chalkline/sync';
+import { useSheets } from '@/components/sheets';
+import { useLocale } from '@/hooks/useLocale';
+import { useRuntime } from '@/hooks/useRuntime';
+import { undoStackCleared } from '@/state/undoSlice';
+import { useToolWriter, type ToolWriter } from '../shared';
+import {
+  isUnrated,
+  setUnrated,
+  type SpeedTestContext,
+  type SpeedTestInstance,
+  type SpeedTestSettings,
+} from './speedTestSettings';
+
+/** A MAS in km/h, a stop with no MAS, or no stop. */
+export type StopOutcome = number | 'unrated' | 'running';
+
+interface SpeedTestWriter extends ToolWriter<SpeedTestInstance> {
+  buildSettingsChanges: (update: (settings: SpeedTestSettings) => SpeedTestSettings) => RowChange[];
+  buildStopChanges: (
+    protocol: ProgressiveProtocol,
+    studentId: string,
+    outcome: StopOutcome,
+  ) => RowChange[];
+  /** Returns the MAS of a student who stops now. */
+  getCurrentMas: (protocol: ProgressiveProtocol) => number | null;
+  /** Asks first, then deletes the instance and its Results, which returns to the set-up. */
+  discardTest: () => Promise<void>;
+}
+
+/** Each function reads the store when it is called, so a sheet can call it later. */
+export function useSpeedTestWriter(context: SpeedTestContext): SpeedTestWriter {
+  const { instanceId } = context;
+  const { t } = useLocale();
+  const { services, store } = useRuntime();
+  const sheets = useSheets();
+  const writer = useToolWriter(context);
+
+  const readInstance = (): SpeedTestInstance | undefined => {
+    const row = selectRow(store.getState(), 'toolInstance', instanceId);
+    return row?.tool === 'speedTest' ? row : undefined;
+  };
+
+  const buildSettingsChanges: SpeedTestWriter['buildSettingsChanges'] = (update) => {
+    const instance = readInstance();
+    return instance ? [writer.buildInstanceChange({ settings: update(instance.settings) })] : [];
+  };
+
+  return {
+    ...writer,
+    buildSettingsChanges,
+    buildStopChanges(protocol, studentId, outcome) {
+      const changes =
+        typeof outcome === 'number'
+          ? [writer.buildResultChange(studentId, 'mas', buildProgressivePayload(protocol, outcome))]
+          : writer.buildResultDeletion(studentId);
+      const instance = readInstance();
+      const becomesUnrated = outcome === 'unrated';
+      if (!instance || isUnrated(instance.settings, studentId) === becomesUnrated) return changes;
+      return [
+        ...changes,
+        ...buildSettingsChanges((settings) => setUnrated(settings, studentId, becomesUnrated)),
+      ];
+    },
+    getCurrentMas(protocol) {
+      const timerState = readInstance()?.timerState;
+      if (!timerState) return null;
+      return calculateProgressiveMas(protocol, getElapsedMs(timerState, services.getNow()) / 1000);
+    },
+    async discardTest() {
+      const readResults = () => selectInstanceResults(store.getState(), instanceId);
+      const count = readResults().length;
+      const isConfirmed = await sheets.confirm({
+        title: t('speedTest.discardTitle'),
+        message: count > 0 ? t('speedTest.discardResults', { count }) : t('speedTest.discardClock'),
+        confirmLabel: t('speedTest.discard'),
+        isDestructive: true,
+      });
+      const instance = readInstance();
+      if (!isConfirmed || !instance) return;
+      writer.write([
+        ...readResults().flatMap(({ studentId }) => writer.buildResultDeletion(studentId)),
+        { table: 'toolInstance', row: { ...instance, timerState: null, deleted: true } },
+      ]);
+      store.dispatch(undoStackCleared(instanceId));
+    },
+  };
+}
