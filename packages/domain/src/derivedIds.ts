@@ -36,3 +36,25 @@ export function deriveTournamentId(toolInstanceId: string, poolIndex: number): s
 export function deriveMatchId(tournamentId: string, teamIds: readonly [string, string]): string {
   return generateUuidV5(`match:${[...teamIds].sort().join(':')}`, tournamentId);
 }
+
+/** `occurrence` tells apart namesakes, and a student from a deleted one, whose id is unusable. */
+export function deriveImportedStudentId(
+  classId: string,
+  nameKey: string,
+  occurrence: number,
+): string {
+  return generateUuidV5(`importedStudent:${nameKey}:${occurrence}`, classId);
+}
+
+/** `occurrence` tells a copy from the deleted ones, whose ids are unusable. */
+export function deriveCopiedStudentId(
+  classId: string,
+  sourceStudentId: string,
+  occurrence: number,
+): string {
+  return generateUuidV5(`copiedStudent:${sourceStudentId}:${occurrence}`, classId);
+}
+
+export function deriveCopiedResultId(studentId: string, sourceResultId: string): string {
+  return generateUuidV5(`copiedResult:${sourceResultId}`, studentId);
+}

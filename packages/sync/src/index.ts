@@ -7,6 +7,7 @@ export { syncReducer, type SyncRootState, type SyncState } from './state/reducer
 export {
   selectChildRows,
   selectClassRows,
+  selectDeletedChildRows,
   selectInstanceResults,
   selectRootRows,
   selectRow,

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { ApiClient } from '@chalkline/api';
 import type { Report } from '@chalkline/reports';
 import { createMemoryStorage } from '@chalkline/sync/dev';
-import type { Services } from '@/services/types';
+import type { PickedFile, Services } from '@/services/types';
 import { BrowserDatePicker } from '../browser/BrowserDatePicker';
 import { createFakeAudio, createFakeVolume, type FakeAudio, type FakeVolume } from './fakeAudio';
 
@@ -13,6 +13,8 @@ export interface FakeServices extends Services {
   createdReports: Report[];
   /** The content of every text file that was created. */
   createdTexts: string[];
+  /** The files that the picker returns, one for each call. With none left, it is cancelled. */
+  filesToPick: PickedFile[];
   setOnline: (isOnline: boolean) => void;
 }
 
@@ -20,11 +22,13 @@ export interface FakeServices extends Services {
 export function createFakeServices(api: ApiClient): FakeServices {
   const createdReports: Report[] = [];
   const createdTexts: string[] = [];
+  const filesToPick: PickedFile[] = [];
   const networkListeners = new Set<(isOnline: boolean) => void>();
   let isOnline = true;
   return {
     createdReports,
     createdTexts,
+    filesToPick,
     setOnline(value) {
       isOnline = value;
       for (const listener of networkListeners) listener(value);
@@ -58,6 +62,11 @@ export function createFakeServices(api: ApiClient): FakeServices {
         return fileName;
       },
       shareFile: jest.fn(async () => {}),
+    },
+    pickFile: async (assertSize) => {
+      const file = filesToPick.shift() ?? null;
+      if (file) assertSize(file.bytes.length);
+      return file;
     },
     DatePicker: BrowserDatePicker,
   };

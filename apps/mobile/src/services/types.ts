@@ -55,6 +55,14 @@ export interface VolumeMonitor {
   subscribe: (listener: (isMuted: boolean) => void) => () => void;
 }
 
+export interface PickedFile {
+  name: string;
+  bytes: Uint8Array;
+}
+
+/** Resolves to null when cancelled. `assertSize` runs before the file is read, and may throw. */
+export type PickFile = (assertSize: (byteCount: number) => void) => Promise<PickedFile | null>;
+
 export interface DatePickerProps {
   label: string;
   /** YYYY-MM-DD. */
@@ -78,6 +86,7 @@ export interface Services {
   volume: VolumeMonitor;
   printer: Printer;
   fileSharing: FileSharing;
+  pickFile: PickFile;
   /** Rendered by the sheet host while a date is being chosen. */
   DatePicker: ComponentType<DatePickerProps>;
 }

@@ -8,6 +8,7 @@ import {
   removeListMarker,
   splitFullName,
   splitListItem,
+  type NameParts,
 } from './names';
 import { readRosterText } from './readText';
 import { countFilledCells } from './text';
@@ -36,14 +37,22 @@ function getCell(row: string[], mapping: RosterMapping, field: RosterField): str
   return row[mapping.fields.indexOf(field)] ?? '';
 }
 
-function readName(row: string[], mapping: RosterMapping): RosterName | SkipCause {
-  if (isStaffRole(getCell(row, mapping, 'role'))) return 'notAStudent';
+/** Returns the whole names of `row`. `fullName` is empty when the mapping has no such column. */
+export function readNameParts(
+  row: string[],
+  mapping: RosterMapping,
+): NameParts & { fullName: string; details: string } {
   const getName = (field: RosterField): string => removeListMarker(getCell(row, mapping, field));
   const { name: fullName, details } = splitListItem(getCell(row, mapping, 'fullName'));
-  const parts = splitFullName(fullName, mapping.nameOrder);
+  const parts = splitFullName(fullName, mapping);
   const firstName = getName('preferredFirstName') || getName('firstName') || parts.firstName;
   const lastName = getName('preferredLastName') || getName('lastName') || parts.lastName;
+  return { firstName, lastName, fullName, details };
+}
 
+function readName(row: string[], mapping: RosterMapping): RosterName | SkipCause {
+  if (isStaffRole(getCell(row, mapping, 'role'))) return 'notAStudent';
+  const { firstName, lastName, fullName, details } = readNameParts(row, mapping);
   if (!firstName) return isPersonName(lastName) ? 'missingFirstName' : 'notAName';
   if (!isPersonName(firstName) || (fullName && !isPersonName(fullName))) return 'notAName';
   if (fullName.split(' ').length > MAX_FULL_NAME_WORD_COUNT) return 'notAName';

@@ -2,7 +2,7 @@ import { foldText } from './text';
 import type { RosterIdentity, RosterName } from './types';
 
 /** Equal for names that differ only in case, accents or punctuation. */
-function getNameKey(student: RosterName): string {
+export function getNameKey(student: RosterName): string {
   return `${foldText(student.firstName)}|${foldText(student.lastInitial)}`;
 }
 
@@ -40,27 +40,35 @@ export function findNamesakeIndexes(
 
 /**
  * Returns the `students` who are not yet in the class. Each existing student accounts for one
- * imported namesake, preferably one with the same sex and birth year.
+ * imported namesake, preferably one with the same sex and birth year. `findRenamedStudents` gives
+ * the existing students who had a student's name before the teacher changed it.
  */
 export function findNewStudents<Student extends RosterIdentity>(
   students: readonly Student[],
   existingStudents: readonly RosterIdentity[],
+  findRenamedStudents: (student: Student) => RosterIdentity[] = () => [],
 ): Student[] {
-  const unmatchedGroups = groupByName(existingStudents);
-  const consumeMatch = (
-    student: Student,
-    isMatch: (existing: RosterIdentity) => boolean,
-  ): boolean => {
-    const group = unmatchedGroups.get(getNameKey(student)) ?? [];
-    const index = group.findIndex(isMatch);
-    if (index >= 0) group.splice(index, 1);
-    return index >= 0;
-  };
-  return students
-    .filter(
-      (student) => !consumeMatch(student, (existing) => hasCompatibleDetails(student, existing)),
-    )
-    .filter((student) => !consumeMatch(student, () => true));
+  const groups = groupByName(existingStudents);
+  const unmatchedStudents = new Set(existingStudents);
+  const findNamesakes = (student: Student): RosterIdentity[] =>
+    groups.get(getNameKey(student)) ?? [];
+
+  let newStudents = [...students];
+  for (const requiresCompatibleDetails of [true, false]) {
+    for (const findCandidates of [findNamesakes, findRenamedStudents]) {
+      newStudents = newStudents.filter((student) => {
+        if (unmatchedStudents.size === 0) return true;
+        const match = findCandidates(student).find(
+          (existing) =>
+            unmatchedStudents.has(existing) &&
+            (!requiresCompatibleDetails || hasCompatibleDetails(student, existing)),
+        );
+        if (match) unmatchedStudents.delete(match);
+        return !match;
+      });
+    }
+  }
+  return newStudents;
 }
 
 /**

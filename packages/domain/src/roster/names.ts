@@ -1,6 +1,6 @@
 import { isCommonFirstName } from './commonFirstNames';
 import { foldText } from './text';
-import type { RosterNameOrder } from './types';
+import type { RosterMapping, RosterName, RosterNameOrder } from './types';
 
 export interface NameParts {
   firstName: string;
@@ -95,8 +95,37 @@ function splitUnmarkedName(name: string, order: RosterNameOrder): NameParts {
   );
 }
 
-export function splitFullName(name: string, order: RosterNameOrder): NameParts {
-  return splitMarkedName(name) ?? splitUnmarkedName(name, order);
+export function splitFullName(name: string, mapping: RosterMapping): NameParts {
+  const parts = splitMarkedName(name);
+  if (parts) {
+    return mapping.isMarkInverted
+      ? { firstName: parts.lastName, lastName: parts.firstName }
+      : parts;
+  }
+  const words = name.split(' ');
+  if (!mapping.hasDoubleLastNames || words.length < 3) {
+    return splitUnmarkedName(name, mapping.nameOrder);
+  }
+  const splitIndex =
+    mapping.nameOrder === 'firstLast' ? findLastNameIndex(words, words.length - 2) : 2;
+  return createNameParts(words, splitIndex, mapping.nameOrder);
+}
+
+/** Tells whether the split of `name` depends on the mapping's `nameOrder`. */
+export function isUnmarkedName(name: string): boolean {
+  return name.includes(' ') && splitMarkedName(name) === null;
+}
+
+/** Returns every reading of the words of `name` as a first name and an initial, in both orders. */
+export function listNameReadings(name: string): RosterName[] {
+  const words = name.split(/[ ,]+/).filter(Boolean);
+  const readings = (['firstLast', 'lastFirst'] as const)
+    .flatMap((order) => words.slice(1).map((_, index) => createNameParts(words, index + 1, order)))
+    .filter(({ firstName }) => !INITIAL.test(firstName));
+  return readings.map(({ firstName, lastName }) => ({
+    firstName: capitalizeFirstName(firstName),
+    lastInitial: getInitial(lastName),
+  }));
 }
 
 /** Returns a positive score if `name` looks like a first name, a negative one for a last name. */

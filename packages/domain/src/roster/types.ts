@@ -24,6 +24,10 @@ export interface RosterMapping {
   fields: (RosterField | null)[];
   /** Applies to a `fullName` whose capitals, comma or initial do not already show its order. */
   nameOrder: RosterNameOrder;
+  /** The capitals, comma or initial of a `fullName` mark its first name, not its last name. */
+  isMarkInverted?: boolean;
+  /** An unmarked `fullName` of three words or more holds two last names: "Ana Garcia Lopez". */
+  hasDoubleLastNames?: boolean;
 }
 
 export interface RosterName {

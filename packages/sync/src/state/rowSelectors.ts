@@ -36,6 +36,16 @@ export function selectChildRows<T extends ChildTableName>(
   return getCachedList<T>(state.sync.cache, LIST_KEYS.live(table, partitionKey));
 }
 
+/** The deleted rows under a parent. In a parent table, their ids can never be written again. */
+export function selectDeletedChildRows<T extends ChildTableName>(
+  state: SyncRootState,
+  table: T,
+  parentId: string,
+): Row<T>[] {
+  const partitionKey = getRowKey(PARENT_BY_TABLE[table].table, parentId);
+  return getCachedList<T>(state.sync.cache, LIST_KEYS.deleted(table, partitionKey));
+}
+
 const concatenateLists = weakMapMemoize((...lists: unknown[][]) => lists.flat());
 
 /** All loaded rows of `table` under a class, at any depth. */

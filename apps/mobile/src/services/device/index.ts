@@ -7,6 +7,7 @@ import { openURL } from 'expo-linking';
 import type { Services, VolumeMonitor } from '../types';
 import { deviceAudio } from './audio';
 import { DeviceDatePicker } from './DeviceDatePicker';
+import { pickDeviceFile } from './filePicker';
 import { deviceFileSharing } from './fileSharing';
 import { createLiveUpdates } from './liveUpdates';
 import { devicePrinter } from './printer';
@@ -31,6 +32,7 @@ export function createDeviceServices(serverUrl: string, volume: VolumeMonitor): 
     volume,
     printer: devicePrinter,
     fileSharing: deviceFileSharing,
+    pickFile: pickDeviceFile,
     DatePicker: DeviceDatePicker,
   };
 }

@@ -1,0 +1,32 @@
+export const classCopy = {
+  title: 'Copy to another class',
+  explanation:
+    'Ability, MAS history and swimming steps follow each student. {{name}} stays as it is, with its sessions and other results.',
+  target: 'Copy to',
+  newClass: 'A new class',
+  selectedCount: '{{selected}} of {{total}} selected',
+  include: 'Copy {{name}}',
+  alreadyCopied: 'Already in {{name}}',
+  mas: 'MAS {{value}} km/h',
+  swimming: 'Swimming {{validated}}/{{total}}',
+  noHistory: 'No MAS or swimming step yet',
+  submit_one: 'Copy {{count}} student',
+  submit_other: 'Copy {{count}} students',
+  createAndCopy: 'Create and copy',
+  done_one: '{{count}} student added to {{name}}.',
+  done_other: '{{count}} students added to {{name}}.',
+  updated: 'No one to add: the folders in {{name}} are up to date.',
+  sameClass: 'That is the class you are copying from. Choose another name or school year.',
+  failed: 'That class could not be opened, and nothing was copied. Try again.',
+  emptyTitle: 'No one to copy',
+  emptyMessage: 'This class has no students yet.',
+  namesakes: {
+    title: 'Same names in {{name}}',
+    message:
+      'If it is the same student, their history joins the folder that is already there. Switch off anyone who only shares the name.',
+    same: 'Same student',
+    different: 'Someone else: added as {{name}}',
+    toggle: '{{name}} is the same student',
+    submit: 'Copy',
+  },
+};
