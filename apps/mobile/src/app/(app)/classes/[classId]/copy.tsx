@@ -1,0 +1,1 @@
+export { ClassCopyScreen as default } from '@/features/classCopy/ClassCopyScreen';
