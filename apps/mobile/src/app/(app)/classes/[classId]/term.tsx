@@ -1,0 +1,1 @@
+export { TermTableScreen as default } from '@/features/termTable/TermTableScreen';
