@@ -6,6 +6,13 @@ import type { TableRow } from '../tables';
 /** At up to 3 bytes for each UTF-16 code unit, a body stays under the server's limit of 2 MB. */
 const MAX_BATCH_LENGTH = 650_000;
 
+export interface PushReceipt {
+  /** What the server now holds for the items' rows, and their conflict copies. */
+  serverRows: TableRow[];
+  /** One for each item that was sent. */
+  outcomes: ItemOutcome[];
+}
+
 export function toPushItem({ id, table, op, row, baseUpdatedAt }: OutboxItem): Schemas['PushItem'] {
   return { id, table, op, row, baseUpdatedAt };
 }
@@ -20,11 +27,10 @@ export function takeBatch(items: readonly OutboxItem[]): OutboxItem[] {
   return items.slice(0, overflowIndex === -1 ? items.length : Math.max(overflowIndex, 1));
 }
 
-/** What the server holds for each item's row, and which items are settled or rejected. */
 export function readPushResults(
   batch: readonly OutboxItem[],
   results: readonly Schemas['PushResult'][],
-): { serverRows: TableRow[]; outcomes: ItemOutcome[] } {
+): PushReceipt {
   const resultsById = new Map(results.map((result) => [result.id, result]));
   const serverRows: TableRow[] = [];
   const outcomes = batch.map((item): ItemOutcome => {

@@ -4,7 +4,7 @@ import { getOutboxItems, type OutboxItem } from '../state/outbox';
 import { PARENT_BY_TABLE, type TableRow } from '../tables';
 import { AdaptiveLimit } from './adaptiveLimit';
 import type { Dependencies } from './dependencies';
-import { readPushResults, takeBatch, toPushItem } from './pushBatch';
+import { readPushResults, takeBatch, toPushItem, type PushReceipt } from './pushBatch';
 import type { Replica } from './replica';
 
 const MAX_BATCH_SIZE = 1000;
@@ -18,7 +18,17 @@ function isTooLarge(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status === 413;
 }
 
-/** The two halves of a sync: the push in batches and the pull in pages. */
+/** Resolves to the response. Unlike `Promise.all`, it never rejects while the other is running. */
+async function awaitBoth<T>(response: Promise<T>, write: Promise<void>): Promise<T> {
+  await Promise.allSettled([response, write]);
+  await write;
+  return response;
+}
+
+/**
+ * The two halves of a sync: the push in batches and the pull in pages. Each response is stored
+ * while the next request is in flight.
+ */
 export class Transfer {
   private readonly dependencies: Dependencies;
   private readonly replica: Replica;
@@ -35,49 +45,54 @@ export class Transfer {
     const { replica } = this;
     const items = getOutboxItems(replica.getState().sync.outbox).filter((item) => !item.error);
     await replica.saveOutbox();
-    let sentCount = 0;
-    while (sentCount < items.length && !replica.isClosed) {
-      const batch = takeBatch(items.slice(sentCount, sentCount + this.batchLimit.value));
-      const results = await this.sendBatch(token, batch);
-      if (!results) continue;
-      const { serverRows, outcomes } = readPushResults(batch, results);
-      await replica.receiveServerRows(serverRows, outcomes);
-      await replica.saveOutbox();
-      sentCount += batch.length;
+    if (items.length === 0 || replica.isClosed) return;
+    let receipt = await this.sendBatch(token, items);
+    let unsentItems = items.slice(receipt.outcomes.length);
+    while (unsentItems.length > 0 && !replica.isClosed) {
+      receipt = await awaitBoth(this.sendBatch(token, unsentItems), this.storeReceipt(receipt));
+      unsentItems = unsentItems.slice(receipt.outcomes.length);
     }
+    await this.storeReceipt(receipt);
   }
 
   async pullChanges(token: string): Promise<void> {
     const { replica } = this;
-    let hasMore = true;
-    while (hasMore && !replica.isClosed) {
-      const page = await this.fetchPage(token, replica.checkpoint.cursor);
-      // A newer server may have tables that this version of the app does not know.
-      const serverRows = page.changes.filter(({ table }) => table in PARENT_BY_TABLE) as TableRow[];
-      await replica.receiveServerRows(serverRows, []);
-      await replica.saveCheckpoint({ cursor: page.cursor });
-      hasMore = page.hasMore;
+    if (replica.isClosed) return;
+    let page = await this.fetchPage(token, replica.checkpoint.cursor);
+    while (page.hasMore && !replica.isClosed) {
+      page = await awaitBoth(this.fetchPage(token, page.cursor), this.storePage(page));
     }
+    await this.storePage(page);
   }
 
-  /** Resolves to null when the batch was too large and must be sent in smaller ones. */
-  private async sendBatch(
-    token: string,
-    batch: OutboxItem[],
-  ): Promise<Schemas['PushResult'][] | null> {
+  private async storeReceipt({ serverRows, outcomes }: PushReceipt): Promise<void> {
+    await this.replica.receiveServerRows(serverRows, outcomes);
+    await this.replica.saveOutbox();
+  }
+
+  private async storePage({ changes, cursor }: Schemas['PullResponse']): Promise<void> {
+    // A newer server may have tables that this version of the app does not know.
+    const serverRows = changes.filter(({ table }) => table in PARENT_BY_TABLE) as TableRow[];
+    await this.replica.receiveServerRows(serverRows, []);
+    await this.replica.saveCheckpoint({ cursor });
+  }
+
+  /** Sends as many of the first `items` as fit in one request. */
+  private async sendBatch(token: string, items: OutboxItem[]): Promise<PushReceipt> {
     const { api, getNow } = this.dependencies;
     const { deviceId } = this.replica.storage.outbox;
+    const batch = takeBatch(items.slice(0, this.batchLimit.value));
     const startMs = getNow();
     try {
       const { results } = await api.push(token, { deviceId, items: batch.map(toPushItem) });
       this.batchLimit.recordSuccess(getNow() - startMs);
-      return results;
+      return readPushResults(batch, results);
     } catch (error) {
       if (isTimeout(error) || isTooLarge(error)) this.batchLimit.recordFailure(batch.length);
       if (isTooLarge(error)) {
-        if (batch.length > 1) return null;
+        if (batch.length > 1) return this.sendBatch(token, batch);
         const itemError = { status: 413, code: error.code ?? 'too_large', message: error.message };
-        return batch.map(({ id }) => ({ id, status: 'rejected', error: itemError }));
+        return { serverRows: [], outcomes: batch.map((item) => ({ item, error: itemError })) };
       }
       this.replica.dispatch(pushFailed({ items: batch }));
       this.replica.saveOutboxInBackground();

@@ -25,7 +25,7 @@ function groupByPartition(tableRows: readonly TableRow[]): Map<string, TableRow[
   return groups;
 }
 
-/** A partition's rows by table, then by id. */
+/** A partition's rows by table. */
 type StoredPartition = { [T in TableRow['table']]?: TableRow['row'][] };
 
 /** Updates `partition` in place, and returns whether it changed. */
