@@ -1,8 +1,15 @@
 import { selectRootRows } from '@chalkline/sync';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { advanceTime, fillField, pressButton, renderApp } from '@dev/testing/renderApp';
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+  renderApp,
+  TEST_ACCOUNT,
+} from '@dev/testing/renderApp';
 import { buildSessionFixture } from '@dev/testing/sessionFixture';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { signedIn } from '@/state/authSlice';
 
 async function renderClasses() {
   const fixture = buildClassFixture({ studentCount: 3 });
@@ -116,4 +123,38 @@ test('a session left open yesterday is not offered', async () => {
   const session = buildSessionFixture(fixture, { daysAgo: 1 });
   await renderApp({ changes: [...fixture.changes, ...session.changes] });
   expect(screen.queryByRole('button', { name: /^Resume session/ })).toBeNull();
+});
+
+test('the class menu prints one folder for each student', async () => {
+  const { services } = await renderClasses();
+  await pressButton(/^5e B/);
+  await pressButton('Class menu');
+  await pressButton('Print all folders');
+  await pressButton('Print');
+  expect(services.createdReports[0]?.sections).toHaveLength(3);
+});
+
+describe('on a new device', () => {
+  async function signInWithSlowServer() {
+    const app = await renderApp({ changes: buildClassFixture().changes, isSignedIn: false });
+    const { email, password } = TEST_ACCOUNT;
+    const credentials = await app.server.client.signIn({ email, password });
+    app.server.setDelayMs(60_000);
+    await act(() => app.store.dispatch(signedIn(credentials)));
+    await advanceTime(0);
+    return app;
+  }
+
+  test('the list waits for the first pull', async () => {
+    await signInWithSlowServer();
+    expect(screen.getByText('Getting your classes…')).toBeOnTheScreen();
+  });
+
+  test('a failed first pull can be retried', async () => {
+    const { server } = await signInWithSlowServer();
+    await advanceTime(15_000);
+    server.setDelayMs(0);
+    await pressButton('Try again');
+    expect(await screen.findByRole('button', { name: /^5e B/ })).toBeOnTheScreen();
+  });
 });

@@ -1,11 +1,13 @@
 import type { ClassRow } from '@chalkline/api';
 import { router } from 'expo-router';
 import type { MenuItem } from '@/components/sheets';
+import { usePrintClassRecords } from '@/features/records';
 import { useLocale } from '@/hooks/useLocale';
 
 /** Returns the destinations of Class Home's menu that apply to `classRow`. */
 export function useClassMenuItems(classRow: ClassRow, hasStudents: boolean): MenuItem[] {
   const { t } = useLocale();
+  const printRecords = usePrintClassRecords(classRow);
   const classId = classRow.id;
   const isActive = !classRow.archivedAt;
   const items: (MenuItem | false)[] = [
@@ -28,6 +30,11 @@ export function useClassMenuItems(classRow: ClassRow, hasStudents: boolean): Men
       label: t('classes.home.termTable'),
       icon: 'table-large',
       onPress: () => router.push(`/classes/${classId}/term`),
+    },
+    hasStudents && {
+      label: t('classes.home.printRecords'),
+      icon: 'printer-outline',
+      onPress: printRecords,
     },
     isActive &&
       hasStudents && {
