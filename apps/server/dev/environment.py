@@ -2,7 +2,9 @@
 
 import os
 import secrets
+from contextlib import suppress
 from pathlib import Path
+from tempfile import NamedTemporaryFile
 
 from flask import Flask
 from flask_cors import CORS
@@ -27,8 +29,11 @@ def load_secret_key(data_directory: Path) -> str:
     """Return a random key that persists in `data_directory`, so that tokens survive a restart."""
     data_directory.mkdir(exist_ok=True)
     path = data_directory / "secret-key"
-    if not path.exists():
-        path.write_text(secrets.token_hex())
+    # The server and the worker start together: a hard link lets only one key win, fully written.
+    with NamedTemporaryFile("w", dir=data_directory) as candidate, suppress(FileExistsError):
+        candidate.write(secrets.token_hex())
+        candidate.flush()
+        path.hardlink_to(candidate.name)
     return path.read_text()
 
 

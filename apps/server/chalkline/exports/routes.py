@@ -35,6 +35,7 @@ class LatestExportResponse(ResponseModel):
 def describe_export(export: ExportModel) -> DataExport:
     download_url = None
     if export.status == "done":
+        get_object_store().check_connection()
         filename = f"chalkline-{export.created_at.date()}.zip"
         download_url = get_object_store().create_download_url(
             export.object_key, filename, DOWNLOAD_URL_LIFETIME
@@ -55,7 +56,9 @@ def create_export() -> Response:
     return create_json_response(describe_export(start_export(get_current_teacher().id)), 202)
 
 
-@blueprint.get("/exports/latest", responses={200: LatestExportResponse, 401: ErrorBody})
+@blueprint.get(
+    "/exports/latest", responses={200: LatestExportResponse, 401: ErrorBody, 503: ErrorBody}
+)
 def get_latest_export() -> Response:
     """Return the newest export of the last 7 days, with a new download link."""
     export = find_latest_export(get_current_teacher().id)
