@@ -1,4 +1,12 @@
-export type BeepKind = 'leadIn' | 'start' | 'marker' | 'stage' | 'work' | 'rest' | 'end';
+export type BeepKind =
+  | 'leadIn'
+  | 'start'
+  | 'marker'
+  | 'stage'
+  | 'work'
+  | 'rest'
+  | 'timeLimit'
+  | 'end';
 
 export interface Beep {
   offsetS: number;

@@ -31,7 +31,7 @@ export interface ToolContext<
   previousInstance: Instance | undefined;
   /** Calls the definition's `buildReport` on the current state, once the instance exists. */
   buildReport: (() => ExportableReport) | undefined;
-  /** Calls the definition's `getSoundSchedule`. */
+  /** Calls the definition's `getResultSoundSchedule` or `getSoundSchedule`. */
   getSoundSchedule(settings: Instance['settings']): SoundSchedule | null;
 }
 
@@ -85,6 +85,11 @@ export interface ToolDefinition<Instance extends ToolInstanceRow = ToolInstanceR
   Screen(props: { context: ToolContext<Instance> }): ReactElement | null;
   /** The sounds of the instance's clock, which play on any screen. Null for a silent clock. */
   getSoundSchedule?(settings: Instance['settings']): SoundSchedule | null;
+  /** Replaces `getSoundSchedule` for sounds that depend on the instance's Results. It runs on every write. */
+  getResultSoundSchedule?(
+    settings: Instance['settings'],
+    results: readonly ResultRow[],
+  ): SoundSchedule;
   buildReport?(source: ReportSource<Instance>): ExportableReport;
   result?: ResultDefinition;
   /** A part of the student folder, above its timeline. */

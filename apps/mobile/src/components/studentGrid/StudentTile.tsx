@@ -24,6 +24,8 @@ interface StudentTileProps {
   /** A short state below the name; it is also read by screen readers. */
   caption?: string;
   icon?: IconName;
+  /** Tells screen readers what `tone` and `icon` show. */
+  accessibilityDetail?: string;
   /** Makes the tile a checkbox. */
   isChecked?: boolean;
   /** Replaces the default content; `name` and `caption` remain its accessibility label. */
@@ -38,6 +40,7 @@ export function StudentTile({
   tone,
   caption,
   icon,
+  accessibilityDetail,
   isChecked,
   children,
   onPress,
@@ -84,7 +87,9 @@ export function StudentTile({
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
-      aria-label={shownCaption ? `${name}, ${shownCaption}` : name}
+      aria-label={[name, isAvailable && accessibilityDetail, shownCaption]
+        .filter(Boolean)
+        .join(', ')}
       disabled={!isAvailable}
       onPress={onPress}
       onLongPress={onLongPress}

@@ -1,4 +1,5 @@
 import { getScheduleDurationS, getTimerStatus, type SoundSchedule } from '@chalkline/domain';
+import { selectInstanceResults } from '@chalkline/sync';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { ScreenAccessoryContext } from '@/components/ui';
@@ -37,8 +38,20 @@ function LoadedClass({ classId }: { classId: string }): null {
   return null;
 }
 
+function isSameSchedule(
+  left: SoundSchedule | undefined,
+  right: SoundSchedule | undefined,
+): boolean {
+  return JSON.stringify(left) === JSON.stringify(right);
+}
+
 function ClockEffects({ clock }: { clock: ActiveClock }): ReactElement {
-  const { clockId, timerState, schedule } = clock;
+  const { clockId, tool, settings, timerState } = clock;
+  const resultSchedule = useAppSelector(
+    (state) => tool.getResultSoundSchedule?.(settings, selectInstanceResults(state, clockId)),
+    isSameSchedule,
+  );
+  const schedule = resultSchedule ?? clock.schedule;
   const isLocal = useAppSelector((state) => selectIsLocalClock(state, clockId, timerState));
   const hasElapsed = useHasElapsed(timerState, getScheduleDurationS(schedule));
   return (

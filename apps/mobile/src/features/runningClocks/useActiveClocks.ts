@@ -27,6 +27,7 @@ export interface ActiveClock {
   clockId: string;
   classId: string | null;
   tool: ToolDefinition;
+  settings: ToolInstanceRow['settings'];
   timerState: TimerState;
   schedule: SoundSchedule | null;
   href: Href;
@@ -82,7 +83,7 @@ function buildActiveClocks(
   const tool = findTool(source.tool);
   if (!tool || !isActive(timerState)) return [];
   const schedule = tool.getSoundSchedule?.(settings) ?? null;
-  return [{ clockId, classId, tool, timerState, schedule, href }];
+  return [{ clockId, classId, tool, settings, timerState, schedule, href }];
 }
 
 /** Returns the active clocks of `sessions`, whose classes must be loaded, and the Timer tab's. */

@@ -1,6 +1,6 @@
 import type { SessionRow, ToolInstanceRow } from '@chalkline/api';
 import { sortByCreation } from '@chalkline/domain';
-import { selectClassRows } from '@chalkline/sync';
+import { selectClassRows, selectInstanceResults } from '@chalkline/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/ErrorScreens';
@@ -83,7 +83,13 @@ function ToolHost({ tool, session, instanceId, instance }: ToolHostProps): React
     instanceId,
     instance,
     previousInstance,
-    getSoundSchedule: (settings) => tool.getSoundSchedule?.(settings) ?? null,
+    getSoundSchedule: (settings) =>
+      tool.getResultSoundSchedule?.(
+        settings,
+        selectInstanceResults(store.getState(), instanceId),
+      ) ??
+      tool.getSoundSchedule?.(settings) ??
+      null,
     buildReport:
       instance && tool.buildReport
         ? () =>

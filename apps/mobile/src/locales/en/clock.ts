@@ -17,6 +17,7 @@ export const clock = {
     stage: 'Next stage',
     work: 'Work',
     rest: 'Rest',
+    timeLimit: 'Time limit',
     end: 'End',
   },
 };

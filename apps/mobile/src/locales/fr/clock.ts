@@ -19,6 +19,7 @@ export const clock: typeof en.clock = {
     stage: 'Palier suivant',
     work: 'Effort',
     rest: 'Récupération',
+    timeLimit: 'Temps limite',
     end: 'Fin',
   },
 };
