@@ -1,11 +1,6 @@
 import { expect, test } from './support';
-import {
-  createRunnersAccount,
-  finishClock,
-  getPresentNames,
-  startClock,
-  timeLaps,
-} from './support/laps';
+import { finishClock, startClock } from './support/clock';
+import { createRunnersAccount, getPresentNames, timeLaps } from './support/laps';
 
 test('acceptance check 9: lap timing', async ({ openDevice }) => {
   const device = await openDevice(await createRunnersAccount(1));

@@ -22,13 +22,6 @@ export function getPresentNames(studentCount: number): string[] {
   return STUDENT_NAMES.slice(0, studentCount).filter((_, index) => index !== EXCUSED_INDEX);
 }
 
-/** Starts the clock and waits for the end of the lead-in. */
-export async function startClock(device: Device): Promise<void> {
-  await device.tap(device.t('common.start'));
-  await device.getControl(device.t('common.pause')).waitFor();
-  await device.getText(device.t('clock.getReady')).waitFor({ state: 'hidden' });
-}
-
 /** Taps the tile of each of `studentNames` once in each of `lapCount` laps of about a minute. */
 export async function timeLaps(
   device: Device,
@@ -41,9 +34,4 @@ export async function timeLaps(
       await device.getControl(new RegExp(`^${name}`)).dispatchEvent('click');
     }
   }
-}
-
-export async function finishClock(device: Device): Promise<void> {
-  await device.tap(device.t('common.finish'));
-  await device.tap(device.t('common.finish'));
 }

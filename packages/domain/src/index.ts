@@ -19,6 +19,7 @@ export * from './keypadInput';
 export * from './laps';
 export * from './mas';
 export * from './observation';
+export * from './orienteeringCourses';
 export * from './orienteeringRanking';
 export * from './orienteeringRun';
 export * from './ranking';

@@ -87,13 +87,13 @@ export function listUnfinishedParticipants<Item extends Participant>(
     .sort((left, right) => left.run.startOffsetS - right.run.startOffsetS);
 }
 
-/** Returns the distinct timer offsets, ascending, at which an unfinished run reaches `timeLimitS`. */
+/** Returns the distinct whole seconds, ascending, by which an unfinished run reaches `timeLimitS`. */
 export function listDeadlineOffsetsS(
   participants: readonly Participant[],
   timeLimitS: number,
 ): number[] {
   const offsetsS = listUnfinishedParticipants(participants).map(
-    ({ run }) => run.startOffsetS + timeLimitS,
+    ({ run }) => Math.ceil(run.startOffsetS) + timeLimitS,
   );
   return [...new Set(offsetsS)];
 }

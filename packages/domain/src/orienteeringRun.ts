@@ -139,3 +139,8 @@ export function refreshRun(
     }),
   };
 }
+
+/** Finishes the run at `offsetS`, or at its start if a wrong clock puts `offsetS` before it. */
+export function finishRun(run: OrienteeringRun, offsetS: number): OrienteeringRun {
+  return { ...run, finishOffsetS: Math.max(run.startOffsetS, offsetS) };
+}

@@ -32,3 +32,8 @@ export function resumeTimer(timerState: TimerState, nowMs: number): TimerState {
 export function endTimer(timerState: TimerState, nowMs: number): TimerState {
   return { ...timerState, endedAt: timerState.endedAt ?? toTimestamp(nowMs) };
 }
+
+/** Returns the elapsed time of a recorded event, which is 0 during a lead-in. */
+export function getElapsedS(timerState: TimerState, nowMs: number): number {
+  return Math.max(0, getElapsedMs(timerState, nowMs) / 1000);
+}

@@ -3,6 +3,7 @@ import { counterTool } from './counter';
 import { impactsTool } from './impacts';
 import { lapsTool } from './laps';
 import { observationTool } from './observation';
+import { orienteeringTool } from './orienteering';
 import { scoresTool } from './scores';
 import { speedTestTool } from './speedTest';
 import { summaryResult } from './summary';
@@ -15,6 +16,7 @@ export const TOOLS: readonly ToolDefinition[] = [
   speedTestTool,
   lapsTool,
   timerTool,
+  orienteeringTool,
   scoresTool,
   observationTool,
   impactsTool,

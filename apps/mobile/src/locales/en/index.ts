@@ -9,6 +9,7 @@ export { impacts } from './impacts';
 export { laps } from './laps';
 export { marking } from './marking';
 export { observation } from './observation';
+export { orienteering } from './orienteering';
 export { records } from './records';
 export { rosterImport } from './rosterImport';
 export { savedTeams } from './savedTeams';

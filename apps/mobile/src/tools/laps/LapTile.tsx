@@ -2,7 +2,7 @@ import {
   analyzeLap,
   appendLap,
   findLapTargetS,
-  getElapsedMs,
+  getElapsedS,
   getTimerStatus,
   MAX_LAP_COUNT,
   type LapPayload,
@@ -57,7 +57,7 @@ export function LapTile({ context, instance, entry }: LapTileProps): ReactElemen
       showToast(t('laps.run.paused'), 'warning');
       return;
     }
-    const elapsedS = Math.max(0, getElapsedMs(timerState, services.getNow()) / 1000);
+    const elapsedS = getElapsedS(timerState, services.getNow());
     const nextPayload = isWaiting
       ? { ...payload, startOffsetS: elapsedS }
       : appendLap(payload, elapsedS);

@@ -1,0 +1,113 @@
+import type { TimerState } from '@chalkline/api';
+import {
+  findUnfinishedRun,
+  getElapsedS,
+  getTimerStatus,
+  summarizeRuns,
+  type Course,
+} from '@chalkline/domain';
+import { selectInstanceResults } from '@chalkline/sync';
+import type { ReactElement } from 'react';
+import { useSheets } from '@/components/sheets';
+import { StudentTile } from '@/components/studentGrid';
+import { useToast } from '@/components/ToastHost';
+import { Column, Icon, Row, Text, type IconName } from '@/components/ui';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useLocale } from '@/hooks/useLocale';
+import { useServices } from '@/hooks/useRuntime';
+import type { Tone } from '@/theme';
+import { TeamLabel, useToolWriter } from '../shared';
+import type { InstanceOf, ToolContext } from '../types';
+import type { OrienteeringSettings } from './eventSetup';
+import { formatScore } from './orienteeringFormat';
+import { buildStartChanges, filterParticipantResults, type Participant } from './participants';
+import { useIsOverdue } from './RunClock';
+import { RunSheet } from './RunSheet';
+import { useCourseChoice } from './useCourseChoice';
+
+interface ParticipantTileProps {
+  context: ToolContext<InstanceOf<'orienteering'>>;
+  settings: OrienteeringSettings;
+  timerState: TimerState;
+  courses: readonly Course[];
+  participant: Participant;
+}
+
+interface TileState {
+  caption: string;
+  tone?: Tone;
+  icon?: IconName;
+}
+
+/** The first tap starts the participant; later taps open their card. */
+export function ParticipantTile({
+  context,
+  settings,
+  timerState,
+  courses,
+  participant,
+}: ParticipantTileProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const sheets = useSheets();
+  const showToast = useToast();
+  const { generateId, getNow } = useServices();
+  const writer = useToolWriter(context);
+  const chooseCourse = useCourseChoice(courses);
+  const result = useAppSelector(
+    (state) =>
+      filterParticipantResults(selectInstanceResults(state, context.instanceId), participant.id)[0],
+  );
+  const unfinishedRun = result && findUnfinishedRun(result.payload);
+  const isOverdue = useIsOverdue(timerState, unfinishedRun, settings.timeLimitS);
+
+  const start = (): void => {
+    if (getTimerStatus(timerState) !== 'running') {
+      showToast(t('orienteering.run.paused'), 'warning');
+      return;
+    }
+    chooseCourse([], (course) => {
+      const run = { runId: generateId(), course, startOffsetS: getElapsedS(timerState, getNow()) };
+      writer.record(participant.name, buildStartChanges(writer, settings, participant, run));
+    });
+  };
+
+  const getTileState = (): TileState => {
+    if (!result) return { caption: t('orienteering.run.tapToStart') };
+    const scoreText = formatScore(result.payload, locale);
+    if (isOverdue) return { caption: t('orienteering.run.overdue'), tone: 'danger', icon: 'alarm' };
+    if (unfinishedRun) return { caption: scoreText, tone: 'info', icon: 'run' };
+    const hasErrors = summarizeRuns(result.payload).errors.length > 0;
+    return hasErrors
+      ? { caption: scoreText, tone: 'warning', icon: 'alert' }
+      : { caption: scoreText, tone: 'success', icon: 'flag-checkered' };
+  };
+  const { caption, tone, icon } = getTileState();
+  const { team } = participant;
+
+  return (
+    <StudentTile
+      name={participant.name}
+      status={participant.status}
+      caption={caption}
+      accessibilityDetail={
+        result && t(unfinishedRun ? 'orienteering.run.out' : 'orienteering.run.back')
+      }
+      tone={tone}
+      icon={icon}
+      onPress={result ? () => sheets.open(<RunSheet result={result} />) : start}
+    >
+      {team && (
+        <Column gap="xs" align="center">
+          <TeamLabel team={team} variant="heading" />
+          <Row gap="xs">
+            {icon && <Icon name={icon} size={18} color={tone} />}
+            <Text variant="value" color={tone ?? 'textSecondary'} numberOfLines={1}>
+              {caption}
+            </Text>
+          </Row>
+        </Column>
+      )}
+    </StudentTile>
+  );
+}

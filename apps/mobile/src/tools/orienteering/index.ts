@@ -1,0 +1,69 @@
+import type { ResultRow } from '@chalkline/api';
+import {
+  filterResults,
+  getOrienteeringScore,
+  listDeadlineOffsetsS,
+  rankOrienteering,
+  START_SIGNAL,
+  summarizeRuns,
+  type Beep,
+  type SoundSchedule,
+} from '@chalkline/domain';
+import type { InstanceOf, ResultDefinition, ToolDefinition } from '../types';
+import type { OrienteeringSettings } from './eventSetup';
+import { formatOutcome, formatScore } from './orienteeringFormat';
+import { buildOrienteeringReport } from './orienteeringReport';
+import { OrienteeringScreen } from './OrienteeringScreen';
+import { getParticipantId, pickParticipantResults, type OrienteeringResult } from './participants';
+import { RunSheet } from './RunSheet';
+
+/** The alarms are part of the track, which keeps playing while a locked phone stops JavaScript. */
+function buildSoundSchedule(
+  { timeLimitS }: OrienteeringSettings,
+  results: readonly ResultRow[],
+): SoundSchedule {
+  if (!timeLimitS) return START_SIGNAL;
+  const alarms = listDeadlineOffsetsS(filterResults(results, 'orienteering'), timeLimitS).map(
+    (offsetS): Beep => ({ offsetS, kind: 'timeLimit' }),
+  );
+  return alarms.length > 0 ? { beeps: [...START_SIGNAL.beeps, ...alarms] } : START_SIGNAL;
+}
+
+const orienteeringResult: ResultDefinition<OrienteeringResult> = {
+  tool: 'orienteering',
+  icon: 'compass-outline',
+  tone: 'accent',
+  getName: ({ t }) => t('orienteering.name'),
+  describe(result, locale, instanceResults) {
+    const { t } = locale;
+    const { payload } = result;
+    const ranking = rankOrienteering(pickParticipantResults(instanceResults));
+    const rank = ranking.find(
+      ({ item }) => getParticipantId(item) === getParticipantId(result),
+    )?.rank;
+    const details = [
+      payload.teamName,
+      rank && t('common.rankOf', { rank: locale.formatRank(rank), total: ranking.length }),
+      formatOutcome(summarizeRuns(payload), locale),
+    ];
+    return {
+      title: `${t('orienteering.name')} · ${t(`orienteering.modes.${payload.mode}`)}`,
+      detail: details.filter(Boolean).join(' · '),
+      value: formatScore(payload, locale),
+    };
+  },
+  getNumericValue: ({ payload }) => getOrienteeringScore(payload),
+  EditorSheet: RunSheet,
+};
+
+export const orienteeringTool: ToolDefinition<InstanceOf<'orienteering'>> = {
+  id: 'orienteering',
+  icon: 'compass-outline',
+  tone: 'accent',
+  getName: ({ t }) => t('orienteering.name'),
+  getInstanceTitle: ({ settings }, { t }) => t(`orienteering.modes.${settings.mode}`),
+  Screen: OrienteeringScreen,
+  getResultSoundSchedule: buildSoundSchedule,
+  buildReport: buildOrienteeringReport,
+  result: orienteeringResult,
+};
