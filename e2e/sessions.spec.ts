@@ -32,8 +32,8 @@ test('the summary of 40 students prints on two A4 pages', async ({ openDevice })
   await device.tap('End session');
   await device.tap('End session');
   await device.tap('Set everyone to engaged');
-  await device.tap('Note for William-Alexandre P.');
-  await device.tap('Exemplary', 'radio');
+  await device.tap('William-Alexandre P., Engaged');
+  await device.tap('4 Exemplary', 'radio');
   await device.fillField('Achievement (optional)', note);
   await device.tap('Save');
   await device.tap('Recorded · 1', 'radio');

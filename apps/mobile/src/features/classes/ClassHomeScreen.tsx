@@ -60,16 +60,13 @@ export function ClassHomeScreen(): ReactElement {
           : hasStudents && <LessonButtons classId={classRow.id} today={today} />
       }
     >
+      {!hasStudents && !isArchived && <NoStudentsState classId={classRow.id} />}
       {isArchived ? (
         <Banner tone="info" icon="archive-outline" message={t('classes.archive.banner')} />
       ) : (
         <ToolGrid onSelect={(tool) => openTool(tool, startSession())} />
       )}
-      {hasStudents ? (
-        <StudentList classRow={classRow} roster={roster} today={today} />
-      ) : (
-        <NoStudentsState classId={classRow.id} />
-      )}
+      {hasStudents && <StudentList classRow={classRow} roster={roster} today={today} />}
     </Screen>
   );
 }

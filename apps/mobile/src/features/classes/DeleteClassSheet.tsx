@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Sheet, useCloseSheet } from '@/components/sheets';
 import { Banner, Button } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
+import { useChildRows } from '@/hooks/useRows';
 
 interface DeleteClassSheetProps {
   classRow: ClassRow;
@@ -18,10 +19,16 @@ export function DeleteClassSheet({
   const { t } = useLocale();
   const closeSheet = useCloseSheet();
   const canArchive = !classRow.archivedAt;
+  // The students of an archived class may not be loaded.
+  const studentCount = useChildRows('student', classRow.id).length;
   return (
     <Sheet
       title={t('classes.deletion.title', { name: classRow.name })}
-      message={t('classes.deletion.message')}
+      message={
+        studentCount > 1
+          ? t('classes.deletion.countedMessage', { studentCount })
+          : t('classes.deletion.message')
+      }
       footer={
         <>
           {canArchive && (

@@ -1,6 +1,6 @@
 import type { SessionRow } from '@chalkline/api';
 import { suggestActivities } from '@chalkline/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { TextInputSheet, useSheets } from '@/components/sheets';
 import { Button, ChipGroup, Column, SectionHeader } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
@@ -18,8 +18,11 @@ export function ActivityPicker({ session }: { session: SessionRow }): ReactEleme
     useChildRows('session', session.classId).filter(({ id }) => id !== session.id),
     Object.values(t('sessions.activity.common', { returnObjects: true })),
   );
-  const isCustom = session.activity !== '' && !suggestions.includes(session.activity);
-  const activities = isCustom ? [session.activity, ...suggestions] : suggestions;
+  // The first chip is in view without scrolling: it holds the stored or the typed activity.
+  const [firstActivity, setFirstActivity] = useState(session.activity);
+  const activities = [...new Set([firstActivity, ...suggestions, session.activity])].filter(
+    Boolean,
+  );
 
   const setActivity = (activity: string): void =>
     syncEngine.writeRows([{ table: 'session', row: { ...session, activity } }]);
@@ -31,7 +34,10 @@ export function ActivityPicker({ session }: { session: SessionRow }): ReactEleme
         label={t('sessions.activity.label')}
         initialText={session.activity}
         maxLength={MAX_ACTIVITY_LENGTH}
-        onSave={setActivity}
+        onSave={(activity) => {
+          setFirstActivity(activity);
+          setActivity(activity);
+        }}
       />,
     );
 

@@ -78,8 +78,8 @@ function SessionContent({ context }: { context: SessionContext }): ReactElement 
               message={t('sessions.pastHint', { date: dateText })}
             />
           )}
-          <ToolGrid onSelect={(tool) => openTool(tool, session)} />
           <ActivityPicker session={session} />
+          <ToolGrid onSelect={(tool) => openTool(tool, session)} />
         </>
       )}
       <SectionHeader title={t('sessions.recorded.title')} />

@@ -30,6 +30,7 @@ export function appendResultImpact(
     message,
     results.length > 0 && t('sessions.deletion.results', { count: results.length }),
     results.some(({ tool }) => tool === 'swim') && t('sessions.deletion.swimStepsKept'),
+    t('sessions.deletion.irreversible'),
   ]
     .filter(Boolean)
     .join(' ');

@@ -48,6 +48,8 @@ export const classes = {
     title: 'Delete {{name}}?',
     message:
       'Its students go with it, with all their results, exemptions and sessions, on all your devices. This cannot be undone.',
+    countedMessage:
+      'Its {{studentCount}} students go with it, with all their results, exemptions and sessions, on all your devices. This cannot be undone.',
     archiveHint: 'To keep the results, archive the class: it leaves the list and stays readable.',
     archiveInstead: 'Archive instead',
     confirm: 'Delete the class',

@@ -39,7 +39,7 @@ export const sessions = {
     options: 'Options for {{title}}',
     open: 'Open',
     deleteTitle: 'Delete {{title}}?',
-    deleteMessage: 'It is removed from this session, on all your devices. This cannot be undone.',
+    deleteMessage: 'It is removed from this session, on all your devices.',
   },
   end: {
     action: 'End session',
@@ -56,9 +56,10 @@ export const sessions = {
     action: 'Delete the session',
     title: 'Delete this session?',
     message:
-      'Everything recorded in it goes, on all your devices. The roll call and the exemptions are kept. This cannot be undone.',
+      'Everything recorded in it goes, on all your devices. The roll call and the exemptions are kept.',
     results_one: '{{count}} result also leaves a student’s folder.',
     results_other: '{{count}} results also leave the students’ folders.',
+    irreversible: 'This cannot be undone.',
     swimStepsKept: 'Validated swimming steps are kept.',
   },
   list: {

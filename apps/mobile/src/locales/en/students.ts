@@ -17,7 +17,7 @@ export const students = {
     birthYear: 'Enter a year from {{min}} to {{max}}.',
   },
   namesake: {
-    title: 'There is already a {{name}}',
+    title: '{{name}} is already in the class',
     message: 'On a tile or in a ranking, you could not tell the two apart.',
     change: 'Tell them apart',
     changeDescription: 'Add a nickname, a middle name or a number to the first name',

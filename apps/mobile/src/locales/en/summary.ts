@@ -13,7 +13,6 @@ export const summary = {
   noteField: 'Achievement (optional)',
   notePlaceholder: 'Paced a partner to the end',
   addNote: 'Add a note',
-  noteFor: 'Note for {{name}}',
   view: 'View',
   feedbackTab: 'Feedback · {{rated}} of {{total}}',
   recordedTab: 'Recorded · {{total}}',

@@ -51,6 +51,8 @@ export const classes: typeof en.classes = {
     title: 'Supprimer {{name}} ?',
     message:
       'Ses élèves seront supprimés avec tous leurs résultats, leurs dispenses et les séances, sur tous vos appareils. C’est définitif.',
+    countedMessage:
+      'Ses {{studentCount}} élèves seront supprimés avec tous leurs résultats, leurs dispenses et les séances, sur tous vos appareils. C’est définitif.',
     archiveHint:
       'Pour garder les résultats, archivez la classe : elle quitte la liste et reste consultable.',
     archiveInstead: 'Archiver plutôt',

@@ -41,7 +41,7 @@ export const sessions: typeof en.sessions = {
     options: 'Options de {{title}}',
     open: 'Ouvrir',
     deleteTitle: 'Supprimer « {{title}} » ?',
-    deleteMessage: 'Ce relevé sera retiré de la séance, sur tous vos appareils. C’est définitif.',
+    deleteMessage: 'Ce relevé sera retiré de la séance, sur tous vos appareils.',
   },
   end: {
     action: 'Terminer la séance',
@@ -58,9 +58,10 @@ export const sessions: typeof en.sessions = {
     action: 'Supprimer la séance',
     title: 'Supprimer cette séance ?',
     message:
-      'Tous ses relevés seront supprimés, sur tous vos appareils. L’appel et les dispenses sont conservés. C’est définitif.',
+      'Tous ses relevés seront supprimés, sur tous vos appareils. L’appel et les dispenses sont conservés.',
     results_one: '{{count}} résultat sera aussi retiré du dossier d’un élève.',
     results_other: '{{count}} résultats seront aussi retirés des dossiers des élèves.',
+    irreversible: 'C’est définitif.',
     swimStepsKept: 'Les étapes de natation validées sont conservées.',
   },
   list: {

@@ -15,7 +15,6 @@ export const summary: typeof en.summary = {
   noteField: 'Réussite (facultatif)',
   notePlaceholder: 'A emmené son binôme jusqu’au bout',
   addNote: 'Annoter',
-  noteFor: 'Remarque pour {{name}}',
   view: 'Affichage',
   feedbackTab: 'Bilan · {{rated}} sur {{total}}',
   recordedTab: 'Relevés · {{total}}',

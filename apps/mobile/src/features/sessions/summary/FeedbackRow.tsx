@@ -42,10 +42,12 @@ export function FeedbackRow({ entry, feedback, recordFeedback }: FeedbackRowProp
 
   const saveFeedback = (value: Feedback): void => recordFeedback(name, [student.id], value);
   const levelLabel = feedback && getEngagementOption(feedback.level, locale).label;
+  const caption = feedback?.note ?? levelLabel ?? t('summary.addNote');
   return (
     <Row gap="xs" style={styles.row}>
       <Touchable
-        aria-label={[t('summary.noteFor', { name }), feedback?.note].filter(Boolean).join(', ')}
+        aria-label={`${name}, ${caption}`}
+        accessibilityHint={t('summary.addNote')}
         onPress={() =>
           sheets.open(<FeedbackSheet title={name} feedback={feedback} onSave={saveFeedback} />)
         }
@@ -59,7 +61,7 @@ export function FeedbackRow({ entry, feedback, recordFeedback }: FeedbackRowProp
             color={feedback?.note ? 'accent' : 'textSecondary'}
           />
           <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.caption}>
-            {feedback?.note ?? levelLabel ?? t('summary.addNote')}
+            {caption}
           </Text>
         </Row>
       </Touchable>

@@ -18,7 +18,7 @@ async function renderSummary(daysAgo = 0) {
 }
 
 async function writeNote(note: string) {
-  await pressButton('Note for Adam B.');
+  await pressButton('Adam B., Add a note');
   await fillField('Achievement (optional)', note);
   await pressButton('Save');
 }
