@@ -18,18 +18,12 @@ interface SessionFixtureOptions {
   daysAgo?: number;
   /** The number of students, from the first, who have a long jump score. */
   scoreCount?: number;
-  hasRunningClock?: boolean;
 }
 
 /** Builds a session that was never ended, with one score sheet. */
 export function buildSessionFixture(
   { classId, studentIds }: ClassFixture,
-  {
-    activity = 'Athletics',
-    daysAgo = 0,
-    scoreCount = 2,
-    hasRunningClock = false,
-  }: SessionFixtureOptions = {},
+  { activity = 'Athletics', daysAgo = 0, scoreCount = 2 }: SessionFixtureOptions = {},
 ): SessionFixture {
   const sessionId = randomUUID();
   const instanceId = randomUUID();
@@ -62,7 +56,7 @@ export function buildSessionFixture(
           tool: 'scores',
           createdAt: startedAt,
           settings: { ...event, mode: 'individual', attemptCount: 1 },
-          timerState: hasRunningClock ? { startedAt } : null,
+          timerState: null,
         },
       },
       ...results,

@@ -1,4 +1,4 @@
-import { getElapsedMs, getScheduleDurationS, getTimerStatus } from '@chalkline/domain';
+import { getScheduleDurationS, getTimerStatus } from '@chalkline/domain';
 import { router, useLocalSearchParams, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,13 +10,9 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRow } from '@/hooks/useRows';
 import { DEVICE_TIMER_CLOCK_ID } from '@/state/deviceTimerSlice';
 import { getTint, radius, sizes, spacing, useTheme } from '@/theme';
-import { DEVICE_TIMER_PATH, type ActiveClock } from './useActiveClocks';
+import { DEVICE_TIMER_PATH, hasTimeLeft, type ActiveClock } from './useActiveClocks';
 
 const POLL_INTERVAL_MS = 500;
-
-function hasTimeLeft({ timerState, schedule }: ActiveClock, nowMs: number): boolean {
-  return getElapsedMs(timerState, nowMs) < (getScheduleDurationS(schedule) ?? Infinity) * 1000;
-}
 
 /** One button for each of `clocks` that has time left, except the one that this screen shows. */
 export function RunningClocksBar({ clocks }: { clocks: ActiveClock[] }): ReactElement | null {

@@ -1,5 +1,7 @@
 import type { SessionRow, TimerState, ToolInstanceRow } from '@chalkline/api';
 import {
+  getElapsedMs,
+  getScheduleDurationS,
   getTimerStatus,
   isSessionOpen,
   parseDate,
@@ -31,6 +33,10 @@ export interface ActiveClock {
   timerState: TimerState;
   schedule: SoundSchedule | null;
   href: Href;
+}
+
+export function hasTimeLeft({ timerState, schedule }: ActiveClock, nowMs: number): boolean {
+  return getElapsedMs(timerState, nowMs) < (getScheduleDurationS(schedule) ?? Infinity) * 1000;
 }
 
 function isActive(timerState: TimerState | null): timerState is TimerState {

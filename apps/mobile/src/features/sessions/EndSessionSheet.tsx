@@ -1,5 +1,5 @@
 import type { SessionRow } from '@chalkline/api';
-import { endTimer, getTimerStatus, toTimestamp } from '@chalkline/domain';
+import { endTimer, toTimestamp } from '@chalkline/domain';
 import type { RowChange } from '@chalkline/sync';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -11,14 +11,16 @@ import { useRuntime } from '@/hooks/useRuntime';
 import { getToolHref } from '@/tools/shared';
 import { InstanceListRow } from './InstanceListRow';
 import { getSummaryHref } from './sessionHref';
+import { useActiveInstanceIds } from './useActiveInstanceIds';
 
 /** Ends `session`, stops its running and paused clocks, and opens the summary. */
 export function EndSessionSheet({ session }: { session: SessionRow }): ReactElement {
   const { t } = useLocale();
   const { services, syncEngine } = useRuntime();
   const closeSheet = useCloseSheet();
-  const activeInstances = useChildRows('toolInstance', session.id).filter(({ timerState }) =>
-    ['running', 'paused'].includes(getTimerStatus(timerState)),
+  const activeIds = useActiveInstanceIds(session);
+  const activeInstances = useChildRows('toolInstance', session.id).filter(({ id }) =>
+    activeIds.includes(id),
   );
   const hasClocks = activeInstances.length > 0;
 
@@ -60,6 +62,7 @@ export function EndSessionSheet({ session }: { session: SessionRow }): ReactElem
             <InstanceListRow
               key={instance.id}
               instance={instance}
+              isClockActive
               onPress={() => {
                 closeSheet();
                 router.push(getToolHref(session.classId, instance));

@@ -10,12 +10,14 @@ import { getInstanceTitle } from './sessionFormat';
 
 interface InstanceListRowProps {
   instance: ToolInstanceRow;
+  isClockActive: boolean;
   trailing?: ReactNode;
   onPress: () => void;
 }
 
 export function InstanceListRow({
   instance,
+  isClockActive,
   trailing,
   onPress,
 }: InstanceListRowProps): ReactElement {
@@ -23,12 +25,11 @@ export function InstanceListRow({
   const { t, formatDate } = locale;
   const resultCount = useAppSelector((state) => selectInstanceResults(state, instance.id).length);
   const tool = findTool(instance.tool);
-  const timerStatus = getTimerStatus(instance.timerState);
+  const isPaused = getTimerStatus(instance.timerState) === 'paused';
   const details = [
     formatDate(instance.createdAt, 'time'),
     resultCount > 0 && t('common.studentCount', { count: resultCount }),
-    (timerStatus === 'running' || timerStatus === 'paused') &&
-      t(`sessions.recorded.${timerStatus}`),
+    isClockActive && t(isPaused ? 'sessions.recorded.paused' : 'sessions.recorded.running'),
   ];
   return (
     <ListRow

@@ -16,6 +16,7 @@ import type { SessionContext } from '@/tools/types';
 import { buildInstanceDeletion } from './deletions';
 import { InstanceListRow } from './InstanceListRow';
 import { appendResultImpact, getInstanceTitle } from './sessionFormat';
+import { useActiveInstanceIds } from './useActiveInstanceIds';
 
 /** Lists the session's tool instances, each of which can be opened, printed or deleted. */
 export function RecordedList({ context }: { context: SessionContext }): ReactElement {
@@ -25,6 +26,7 @@ export function RecordedList({ context }: { context: SessionContext }): ReactEle
   const sheets = useSheets();
   const { openExportMenu } = useReportExport();
   const instances = sortByCreation(useChildRows('toolInstance', context.session.id));
+  const activeIds = useActiveInstanceIds(context.session);
 
   const openInstance = (instance: ToolInstanceRow): void =>
     router.push(getToolHref(context.classRow.id, instance));
@@ -82,6 +84,7 @@ export function RecordedList({ context }: { context: SessionContext }): ReactEle
         <InstanceListRow
           key={instance.id}
           instance={instance}
+          isClockActive={activeIds.includes(instance.id)}
           trailing={
             <IconButton
               variant="plain"

@@ -53,11 +53,28 @@ test('ending a session opens its summary', async () => {
   expect(getClassRows('session', classId)).toMatchObject([{ endedAt: expect.any(String) }]);
 });
 
+async function startTimer(mode: string) {
+  await pressButton('Timer');
+  await pressRadio(mode);
+  await pressButton('Start');
+  await pressButton('Back');
+}
+
 test('ending a session stops its running clock', async () => {
-  const { getClassRows, classId } = await renderSession({ hasRunningClock: true });
+  const { getClassRows, classId } = await renderSession();
+  await startTimer('Stopwatch');
   await pressButton('End session');
   await pressButton('Stop and end session');
-  expect(getTimerStatus(getClassRows('toolInstance', classId)[0]?.timerState)).toBe('ended');
+  const timer = getClassRows('toolInstance', classId).find(({ tool }) => tool === 'timer');
+  expect(getTimerStatus(timer?.timerState)).toBe('ended');
+});
+
+test('a countdown that has run out does not count as a running clock', async () => {
+  await renderSession();
+  await startTimer('Countdown');
+  jest.setSystemTime(Date.now() + 30 * 60_000);
+  await pressButton('End session');
+  expect(screen.getByText(/^Next comes the summary/)).toBeOnTheScreen();
 });
 
 test('a session that ended today can be resumed', async () => {

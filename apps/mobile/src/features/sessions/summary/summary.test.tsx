@@ -2,6 +2,8 @@ import { filterResults, toCalendarDate } from '@chalkline/domain';
 import { buildClassFixture } from '@dev/testing/fixtures';
 import { fillField, pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
 import { buildSessionFixture } from '@dev/testing/sessionFixture';
+import { act } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 /** Adam and Alice are present; Amir is excused. */
 async function renderSummary(daysAgo = 0) {
@@ -14,7 +16,7 @@ async function renderSummary(daysAgo = 0) {
   const getResults = () => filterResults(app.getClassRows('result', fixture.classId), 'summary');
   const getFeedback = () =>
     fixture.studentIds.map((id) => getResults().find((row) => row.studentId === id)?.payload);
-  return { services: app.services, getResults, getFeedback };
+  return { ...fixture, services: app.services, sessionUrl: session.url, getResults, getFeedback };
 }
 
 async function writeNote(note: string) {
@@ -70,4 +72,28 @@ test('the report has one row for each student, rated or not', async () => {
       ['Amir K.', null, 'Excused', null],
     ],
   });
+});
+
+test('the observation sheets print from the summary', async () => {
+  const { services, sessionUrl } = await renderSummary();
+  await act(() => router.push(sessionUrl));
+  await pressButton('Observation');
+  await pressButton(/^Quick start/);
+  await act(() => router.push(`${sessionUrl}/summary`));
+  await pressRadio('Recorded · 2');
+  await pressButton('Print the observation sheets');
+  expect(services.createdReports).toMatchObject([
+    { title: 'Observation sheets', sections: [{ blocks: [{ type: 'table' }] }] },
+  ]);
+});
+
+test('feedback can be corrected from the student folder', async () => {
+  const { classId, studentIds, getFeedback } = await renderSummary();
+  await pressRadio('Adam B., Partial');
+  await act(() => router.push(`/classes/${classId}/students/${studentIds[0]}`));
+  await pressButton(/^Partial/);
+  await pressButton('View and correct');
+  await pressRadio(/Exemplary/);
+  await pressButton('Save');
+  expect(getFeedback()[0]).toMatchObject({ level: 4 });
 });
