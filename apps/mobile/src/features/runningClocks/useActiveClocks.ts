@@ -1,5 +1,7 @@
 import type { SessionRow, TimerState, ToolInstanceRow } from '@chalkline/api';
 import {
+  getElapsedMs,
+  getScheduleDurationS,
   getTimerStatus,
   isSessionOpen,
   parseDate,
@@ -27,9 +29,14 @@ export interface ActiveClock {
   clockId: string;
   classId: string | null;
   tool: ToolDefinition;
+  settings: ToolInstanceRow['settings'];
   timerState: TimerState;
   schedule: SoundSchedule | null;
   href: Href;
+}
+
+export function hasTimeLeft({ timerState, schedule }: ActiveClock, nowMs: number): boolean {
+  return getElapsedMs(timerState, nowMs) < (getScheduleDurationS(schedule) ?? Infinity) * 1000;
 }
 
 function isActive(timerState: TimerState | null): timerState is TimerState {
@@ -82,7 +89,7 @@ function buildActiveClocks(
   const tool = findTool(source.tool);
   if (!tool || !isActive(timerState)) return [];
   const schedule = tool.getSoundSchedule?.(settings) ?? null;
-  return [{ clockId, classId, tool, timerState, schedule, href }];
+  return [{ clockId, classId, tool, settings, timerState, schedule, href }];
 }
 
 /** Returns the active clocks of `sessions`, whose classes must be loaded, and the Timer tab's. */
