@@ -13,6 +13,10 @@ export class AdaptiveLimit {
     this.value = maximum;
   }
 
+  get isReduced(): boolean {
+    return this.value < this.maximum;
+  }
+
   recordFailure(rowCount: number): void {
     this.value = Math.ceil(rowCount / 2);
   }

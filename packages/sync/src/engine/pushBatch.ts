@@ -1,7 +1,7 @@
 import type { Schemas } from '@chalkline/api';
 import type { ItemOutcome } from '../state/actions';
 import type { OutboxItem } from '../state/outbox';
-import type { TableRow } from '../tables';
+import { getPartitionKey, getRowKey, type TableRow } from '../tables';
 
 /** At up to 3 bytes for each UTF-16 code unit, a body stays under the server's limit of 2 MB. */
 const MAX_BATCH_LENGTH = 650_000;
@@ -25,6 +25,15 @@ export function takeBatch(items: readonly OutboxItem[]): OutboxItem[] {
     return length > MAX_BATCH_LENGTH;
   });
   return items.slice(0, overflowIndex === -1 ? items.length : Math.max(overflowIndex, 1));
+}
+
+/** Whether the server must apply `earlierBatch` first: `batch` has its children, or a delete. */
+export function dependsOn(
+  batch: readonly OutboxItem[],
+  earlierBatch: readonly OutboxItem[],
+): boolean {
+  const earlierKeys = new Set(earlierBatch.map(({ table, row }) => getRowKey(table, row.id)));
+  return batch.some((item) => item.op === 'delete' || earlierKeys.has(getPartitionKey(item)));
 }
 
 export function readPushResults(

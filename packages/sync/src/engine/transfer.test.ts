@@ -1,7 +1,7 @@
 import { ApiError } from '@chalkline/api';
 import { describe, expect, it, vi } from 'vitest';
 import { selectChildRows, selectFailedItems } from '..';
-import { buildScore, buildScoreEdit, buildStudent } from '../../dev/rowFactories';
+import { buildDeletion, buildScore, buildScoreEdit, buildStudent } from '../../dev/rowFactories';
 import { setUpLesson, type Lesson } from '../../dev/testDevice';
 import { getOutboxItems } from '../state/outbox';
 
@@ -86,6 +86,53 @@ describe('push', () => {
     queueScores(lesson, 1);
     await lesson.phone.engine.syncNow();
     expect(lesson.phone.getSummary()).toMatchObject({ pendingCount: 1, lastError: 'server' });
+  });
+});
+
+describe('concurrent batches', () => {
+  /** Resolves to the number of requests in flight as each batch is sent. */
+  async function traceConcurrency({ server, phone }: Lesson) {
+    const counts: number[] = [];
+    let count = 0;
+    server.setDelayMs(1);
+    phone.api.push = (token, request) => {
+      counts.push((count += 1));
+      return server.client.push(token, request).finally(() => (count -= 1));
+    };
+    await phone.engine.syncNow();
+    return counts;
+  }
+
+  it('keeps two independent batches in flight', async () => {
+    const lesson = await setUpLesson();
+    queueScores(lesson, 2001);
+    const counts = await traceConcurrency(lesson);
+    expect([counts.length, Math.max(...counts)]).toEqual([3, 2]);
+  });
+
+  it('holds a child back until its parent is answered', async () => {
+    const lesson = await setUpLesson();
+    const student = buildStudent(lesson.schoolClass.row.id);
+    lesson.phone.engine.writeRows([student]);
+    queueScores({ ...lesson, student }, 1000);
+    expect(await traceConcurrency(lesson)).toEqual([1, 1]);
+  });
+
+  it('holds a delete back until the edits before it are answered', async () => {
+    const lesson = await setUpLesson();
+    queueScores(lesson, 1000);
+    lesson.phone.engine.writeRows([buildDeletion(lesson.score)]);
+    expect(await traceConcurrency(lesson)).toEqual([1, 1]);
+  });
+
+  it('keeps the failed batch and settles the other', async () => {
+    const lesson = await setUpLesson();
+    vi.spyOn(lesson.phone.api, 'push').mockImplementationOnce(
+      () => new Promise((_resolve, reject) => setTimeout(reject, 0, TIMEOUT)),
+    );
+    queueScores(lesson, 1200);
+    await lesson.phone.engine.syncNow();
+    expect(lesson.phone.getSummary()).toMatchObject({ pendingCount: 1000, lastError: 'timeout' });
   });
 });
 

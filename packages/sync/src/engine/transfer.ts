@@ -4,7 +4,7 @@ import { getOutboxItems, type OutboxItem } from '../state/outbox';
 import { PARENT_BY_TABLE, type TableRow } from '../tables';
 import { AdaptiveLimit } from './adaptiveLimit';
 import type { Dependencies } from './dependencies';
-import { readPushResults, takeBatch, toPushItem, type PushReceipt } from './pushBatch';
+import { dependsOn, readPushResults, takeBatch, toPushItem, type PushReceipt } from './pushBatch';
 import type { Replica } from './replica';
 
 const MAX_BATCH_SIZE = 1000;
@@ -18,17 +18,18 @@ function isTooLarge(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status === 413;
 }
 
-/** Resolves to the response. Unlike `Promise.all`, it never rejects while the other is running. */
-async function awaitBoth<T>(response: Promise<T>, write: Promise<void>): Promise<T> {
-  await Promise.allSettled([response, write]);
-  await write;
-  return response;
+/** Waits for `first`. If it rejects, waits for `second` too, so that nothing outlives the sync. */
+async function awaitFirst(first: Promise<void>, second: Promise<unknown>): Promise<void> {
+  const secondSettled = Promise.allSettled([second]);
+  try {
+    await first;
+  } catch (error) {
+    await secondSettled;
+    throw error;
+  }
 }
 
-/**
- * The two halves of a sync: the push in batches and the pull in pages. Each response is stored
- * while the next request is in flight.
- */
+/** The push, with up to two batches in flight, and the pull, which requests one page ahead. */
 export class Transfer {
   private readonly dependencies: Dependencies;
   private readonly replica: Replica;
@@ -45,14 +46,17 @@ export class Transfer {
     const { replica } = this;
     const items = getOutboxItems(replica.getState().sync.outbox).filter((item) => !item.error);
     await replica.saveOutbox();
-    if (items.length === 0 || replica.isClosed) return;
-    let receipt = await this.sendBatch(token, items);
-    let unsentItems = items.slice(receipt.outcomes.length);
-    while (unsentItems.length > 0 && !replica.isClosed) {
-      receipt = await awaitBoth(this.sendBatch(token, unsentItems), this.storeReceipt(receipt));
-      unsentItems = unsentItems.slice(receipt.outcomes.length);
+    let previous = { batch: [] as OutboxItem[], done: Promise.resolve() };
+    while (items.length > 0 && !replica.isClosed) {
+      const batch = takeBatch(items.slice(0, this.batchLimit.value));
+      items.splice(0, batch.length);
+      // A reduced limit means a slow link, which a second request would only slow further.
+      if (this.batchLimit.isReduced || dependsOn(batch, previous.batch)) await previous.done;
+      const done = this.pushBatch(token, batch);
+      await awaitFirst(previous.done, done);
+      previous = { batch, done };
     }
-    await this.storeReceipt(receipt);
+    await previous.done;
   }
 
   async pullChanges(token: string): Promise<void> {
@@ -60,14 +64,19 @@ export class Transfer {
     if (replica.isClosed) return;
     let page = await this.fetchPage(token, replica.checkpoint.cursor);
     while (page.hasMore && !replica.isClosed) {
-      page = await awaitBoth(this.fetchPage(token, page.cursor), this.storePage(page));
+      const nextPage = this.fetchPage(token, page.cursor);
+      await awaitFirst(this.storePage(page), nextPage);
+      page = await nextPage;
     }
     await this.storePage(page);
   }
 
-  private async storeReceipt({ serverRows, outcomes }: PushReceipt): Promise<void> {
+  private async pushBatch(token: string, batch: OutboxItem[]): Promise<void> {
+    if (this.replica.isClosed) return;
+    const { serverRows, outcomes } = await this.sendBatch(token, batch);
     await this.replica.receiveServerRows(serverRows, outcomes);
     await this.replica.saveOutbox();
+    if (outcomes.length < batch.length) await this.pushBatch(token, batch.slice(outcomes.length));
   }
 
   private async storePage({ changes, cursor }: Schemas['PullResponse']): Promise<void> {
@@ -77,11 +86,11 @@ export class Transfer {
     await this.replica.saveCheckpoint({ cursor });
   }
 
-  /** Sends as many of the first `items` as fit in one request. */
+  /** Sends `items`, or only the first ones if the server finds the request too large. */
   private async sendBatch(token: string, items: OutboxItem[]): Promise<PushReceipt> {
     const { api, getNow } = this.dependencies;
     const { deviceId } = this.replica.storage.outbox;
-    const batch = takeBatch(items.slice(0, this.batchLimit.value));
+    const batch = items.slice(0, this.batchLimit.value);
     const startMs = getNow();
     try {
       const { results } = await api.push(token, { deviceId, items: batch.map(toPushItem) });
