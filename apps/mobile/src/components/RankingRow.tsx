@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RankBadge } from './RankBadge';
 import { ListRow, Row } from './ui';
@@ -6,19 +6,33 @@ import { ListRow, Row } from './ui';
 interface RankingRowProps {
   rank: number;
   name: string;
+  /** Shown before the name, such as a team's bib. */
+  icon?: ReactNode;
   detail?: string;
   value: string;
   onPress?: () => void;
 }
 
 /** One line of a ranking, inside a ListCard. */
-export function RankingRow({ rank, name, detail, value, onPress }: RankingRowProps): ReactElement {
-  const badge = (
-    <Row justify="center" style={styles.rank}>
-      <RankBadge rank={rank} />
+export function RankingRow({
+  rank,
+  name,
+  icon,
+  detail,
+  value,
+  onPress,
+}: RankingRowProps): ReactElement {
+  const leading = (
+    <Row>
+      <Row justify="center" style={styles.rank}>
+        <RankBadge rank={rank} />
+      </Row>
+      {icon}
     </Row>
   );
-  return <ListRow leading={badge} title={name} subtitle={detail} value={value} onPress={onPress} />;
+  return (
+    <ListRow leading={leading} title={name} subtitle={detail} value={value} onPress={onPress} />
+  );
 }
 
 const styles = StyleSheet.create({ rank: { minWidth: 60 } });

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { RankBadge } from '@/components/RankBadge';
 import { Column, Text, Touchable } from '@/components/ui';
@@ -10,6 +10,8 @@ export const VALUE_ENTRY_ROW_HEIGHT = 58;
 export interface ValueEntry {
   id: string;
   name: string;
+  /** Shown before the name, such as a team's bib. */
+  icon?: ReactNode;
   detail?: string;
   /** The stored value, formatted with its unit. */
   valueText?: string;
@@ -28,6 +30,7 @@ interface ValueEntryRowProps extends ValueEntry {
 export const ValueEntryRow = memo(function ValueEntryRow({
   id,
   name,
+  icon,
   detail,
   valueText,
   rank,
@@ -51,6 +54,7 @@ export const ValueEntryRow = memo(function ValueEntryRow({
       onPress={() => onSelect(id)}
       style={styles.row}
     >
+      {icon}
       <Column gap="none" fill>
         <Text variant="strong" color={isUnavailable ? 'textSecondary' : 'text'} numberOfLines={1}>
           {name}

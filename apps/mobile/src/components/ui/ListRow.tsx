@@ -15,6 +15,8 @@ interface ListRowProps {
   /** Rendered outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Replaces the label made of the texts, when `leading` or `trailing` carries meaning. */
+  accessibilityLabel?: string;
   onPress?: () => void;
 }
 
@@ -26,6 +28,7 @@ export function ListRow({
   leading,
   trailing,
   hasChevron,
+  accessibilityLabel,
   onPress,
 }: ListRowProps): ReactElement {
   const content = (
@@ -53,7 +56,7 @@ export function ListRow({
     <Row>
       {onPress ? (
         <Touchable
-          aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+          aria-label={accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
           onPress={onPress}
           style={styles.content}
         >
