@@ -5,6 +5,7 @@ import { PROPERTY_OPTIONS } from '../dev/seededRandom';
 import { findFreeCourt, listCourtMatches } from './courts';
 import {
   buildRoundRobin,
+  countMatches,
   findByeTeamIds,
   getMatchTeamIds,
   getPoolCountRange,
@@ -102,6 +103,10 @@ test.each([
   [8, 2, 2],
 ])('%d teams on %d courts are split into %d pools', (teamCount, courtCount, expected) => {
   expect(suggestPoolCount(teamCount, courtCount)).toBe(expected);
+});
+
+test('the match count of 30 teams in 7 pools is that of their schedule', () => {
+  expect(countMatches(30, 7)).toBe(scheduleMatches(buildPools([5, 5, 4, 4, 4, 4, 4]), 7).length);
 });
 
 test('the suggested pool count is within the allowed range', () => {

@@ -44,6 +44,13 @@ export function findByeTeamIds(
   return teamIds.filter((teamId) => !playingIds.includes(teamId));
 }
 
+/** Returns the number of matches when `teamCount` teams are split evenly into `poolCount` pools. */
+export function countMatches(teamCount: number, poolCount: number): number {
+  const smallSize = Math.floor(teamCount / poolCount);
+  const largePoolCount = teamCount % poolCount;
+  return (poolCount * smallSize * (smallSize - 1)) / 2 + largePoolCount * smallSize;
+}
+
 export function getPoolCountRange(teamCount: number): { min: number; max: number } {
   return {
     min: Math.max(1, Math.ceil(teamCount / MAX_POOL_SIZE)),

@@ -11,6 +11,11 @@ export const savedTeams = {
   emptyTitle: 'No saved teams yet',
   emptyMessage: 'Build them in the Teams tool, then come back here.',
   noPresentMember: 'No one present',
+  team: 'Team',
+  groupSize: '{{size}} in each',
+  groupSizeRange: '{{min}} or {{max}} in each',
+  addPlayer: 'Add a late arrival',
+  addPlayerTo: 'Which team does {{name}} join?',
   colors: {
     red: 'Red',
     blue: 'Blue',

@@ -1,6 +1,6 @@
-import type { savedTeams as english } from '../en/savedTeams';
+import type * as en from '../en';
 
-export const savedTeams: typeof english = {
+export const savedTeams: typeof en.savedTeams = {
   label: 'Équipes',
   teamCount_one: '{{count}} équipe',
   teamCount_other: '{{count}} équipes',
@@ -13,6 +13,11 @@ export const savedTeams: typeof english = {
   emptyTitle: 'Aucune équipe enregistrée',
   emptyMessage: 'Formez-les dans l’outil Équipes, puis revenez ici.',
   noPresentMember: 'Aucun présent',
+  team: 'Équipe',
+  groupSize: 'Par {{size}}',
+  groupSizeRange: 'Par {{min}} ou {{max}}',
+  addPlayer: 'Ajouter un retardataire',
+  addPlayerTo: 'Quelle équipe rejoint {{name}} ?',
   colors: {
     red: 'Rouges',
     blue: 'Bleus',

@@ -6,9 +6,15 @@ export {
   formatMemberNames,
   getMembers,
   getPresentMembers,
+  getUnassignedStudents,
   selectInstanceTeams,
   useInstanceTeams,
   type TeamInput,
 } from './teamRows';
 export { buildTeamSetMenuItems, TeamSetPicker } from './TeamSetPicker';
 export { useTeamSets, useTeamSetSelection, type TeamSet } from './teamSets';
+export { StudentPills } from './StudentPills';
+export { TeamCard, TeamGrid } from './TeamCard';
+export { buildTeamsReport, buildTeamListsBlock } from './teamsReport';
+export { useLateArrivalMenus } from './useLateArrivalMenus';
+export { formatGroupSize } from './groupSize';

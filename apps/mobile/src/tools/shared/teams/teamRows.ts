@@ -69,6 +69,15 @@ export function getPresentMembers(
   return filterPresent(getMembers(team, roster));
 }
 
+/** Returns the students of `roster` who are in none of `teams`, whether present or not. */
+export function getUnassignedStudents(
+  teams: readonly Pick<TeamRow, 'studentIds'>[],
+  roster: readonly RosterEntry[],
+): RosterEntry[] {
+  const assignedIds = new Set(teams.flatMap((team) => team.studentIds));
+  return roster.filter((entry) => !assignedIds.has(entry.student.id));
+}
+
 /** "Adam B., Chloé V.": the present members. */
 export function formatMemberNames(
   team: Pick<TeamRow, 'studentIds'>,
