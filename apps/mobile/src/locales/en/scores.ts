@@ -1,5 +1,8 @@
 export const scores = {
   name: 'Scores',
+  mode: 'Who is scored',
+  modes: { individual: 'Individual', team: 'Team' },
+  teamCorrection: 'This corrects the score of every member of {{team}}.',
   event: 'What are you scoring?',
   eventPlaceholder: 'Long jump, 50 m sprint, baskets…',
   unit: 'Unit',

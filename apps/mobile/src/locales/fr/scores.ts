@@ -2,6 +2,9 @@ import type * as en from '../en';
 
 export const scores: typeof en.scores = {
   name: 'Scores',
+  mode: 'Type de score',
+  modes: { individual: 'Individuel', team: 'Par équipe' },
+  teamCorrection: 'La correction vaut pour toute l’équipe {{team}}.',
   event: 'Que mesurez-vous ?',
   eventPlaceholder: 'Saut en longueur, 50 m, paniers…',
   unit: 'Unité',

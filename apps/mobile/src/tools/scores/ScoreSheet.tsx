@@ -1,4 +1,3 @@
-import { setAttempt } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { ValueEntryList, type ValueEntry } from '@/components/keypad';
 import { RankingRow } from '@/components/RankingRow';
@@ -13,16 +12,17 @@ import {
 } from '@/components/ui';
 import { UndoButton } from '@/components/UndoButton';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent } from '@/hooks/useRoster';
-import { ToolScreen, useInstanceResults, useToolWriter } from '../shared';
-import type { InstanceOf, ToolContext } from '../types';
 import {
-  buildScorePayload,
-  formatScore,
-  getScoreTitle,
-  rankResults,
-  type ScoresSettings,
-} from './scoreFormat';
+  BibIcon,
+  ToolScreen,
+  useInstanceResults,
+  useInstanceTeams,
+  useLateArrivalMenus,
+} from '../shared';
+import type { InstanceOf, ToolContext } from '../types';
+import { buildEntrants, rankEntrants } from './scoreEntrants';
+import { formatScore, getScoreTitle, type ScoresSettings } from './scoreFormat';
+import { useScoreWriter } from './useScoreWriter';
 
 interface ScoreSheetProps {
   context: ToolContext<InstanceOf<'scores'>>;
@@ -33,50 +33,58 @@ interface ScoreSheetProps {
 export function ScoreSheet({ context, settings, onEditSettings }: ScoreSheetProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
-  const writer = useToolWriter(context);
+  const { roster } = context;
+  const writer = useScoreWriter(context, settings);
+  const teams = useInstanceTeams(context);
+  const lateArrivalMenus = useLateArrivalMenus(teams, roster);
   const resultByStudentId = useInstanceResults(context.instanceId, 'score');
   const [view, setView] = useState<'entry' | 'ranking'>('entry');
   const [attemptIndex, setAttemptIndex] = useState(0);
 
-  const nameByStudentId = new Map(context.roster.map(({ student, name }) => [student.id, name]));
-  const ranking = rankResults([...resultByStudentId.values()], settings.direction);
-  const rankByStudentId = new Map(ranking.map(({ item, rank }) => [item.studentId, rank]));
+  const entrants = buildEntrants({ settings, roster, teams, resultByStudentId, locale });
+  const ranking = rankEntrants(entrants, settings.direction);
+  const rankByEntrantId = new Map(ranking.map(({ item, rank }) => [item.id, rank]));
   const formatValue = (value: number): string => formatScore(value, settings.unit, locale);
 
-  const entries = context.roster.map(({ student, name, status }): ValueEntry => {
-    const payload = resultByStudentId.get(student.id)?.payload;
+  const entries = entrants.map(({ id, name, team, payload, ...entrant }): ValueEntry => {
     const attempt = payload?.attempts[attemptIndex];
     return {
-      id: student.id,
+      id,
       name,
+      icon: team && <BibIcon team={team} />,
       detail:
         payload && settings.attemptCount > 1
           ? t('scores.bestValue', { value: formatValue(payload.value) })
-          : undefined,
+          : entrant.memberNames,
       valueText: attempt == null ? undefined : formatValue(attempt),
-      rank: rankByStudentId.get(student.id),
-      unavailableLabel: status === 'present' ? undefined : t(`common.attendance.${status}`),
+      rank: rankByEntrantId.get(id),
+      unavailableLabel: entrant.unavailableLabel,
     };
   });
 
-  const commitAttempt = (studentId: string, value: number | null): boolean => {
-    const attempts = resultByStudentId.get(studentId)?.payload.attempts ?? [];
-    if ((attempts[attemptIndex] ?? null) === value) return true;
-    const payload = buildScorePayload(settings, setAttempt(attempts, attemptIndex, value));
-    const changes = payload
-      ? [writer.buildResultChange(studentId, 'score', payload)]
-      : writer.buildResultDeletion(studentId);
-    writer.record(nameByStudentId.get(studentId) ?? '', changes);
+  const commitAttempt = (entrantId: string, value: number | null): boolean => {
+    const entrant = entrants.find(({ id }) => id === entrantId);
+    if (entrant) writer.recordAttempt(entrant, attemptIndex, value);
     return true;
+  };
+
+  const addLateArrival = (): void =>
+    lateArrivalMenus.chooseStudent((entry) =>
+      lateArrivalMenus.chooseTeam(entry, (team) => writer.addMember(team, entry.name)),
+    );
+
+  const leave = (): void => {
+    writer.refreshResults();
+    navigateBack();
   };
 
   const footer = (
     <>
       <UndoButton scopeId={context.instanceId} />
-      <Button fill icon="check" label={t('common.done')} onPress={navigateBack} />
+      <Button fill icon="check" label={t('common.done')} onPress={leave} />
     </>
   );
-  const enteredCount = entries.filter((entry) => entry.valueText && !entry.unavailableLabel).length;
+  const availableEntries = entries.filter((entry) => !entry.unavailableLabel);
 
   return (
     <ToolScreen
@@ -84,8 +92,18 @@ export function ScoreSheet({ context, settings, onEditSettings }: ScoreSheetProp
       title={getScoreTitle(settings, locale)}
       overline={t(`scores.directions.${settings.direction}`)}
       actions={
-        <IconButton icon="tune-variant" label={t('tools.settings')} onPress={onEditSettings} />
+        <>
+          {settings.mode === 'team' && lateArrivalMenus.hasLateArrivals && (
+            <IconButton
+              icon="account-plus-outline"
+              label={t('savedTeams.addPlayer')}
+              onPress={addLateArrival}
+            />
+          )}
+          <IconButton icon="tune-variant" label={t('tools.settings')} onPress={onEditSettings} />
+        </>
       }
+      onBack={leave}
       isScrollable={view === 'ranking'}
       footer={view === 'ranking' && footer}
     >
@@ -95,8 +113,8 @@ export function ScoreSheet({ context, settings, onEditSettings }: ScoreSheetProp
           {
             value: 'entry',
             label: t('scores.enterTab', {
-              entered: enteredCount,
-              total: filterPresent(context.roster).length,
+              entered: availableEntries.filter((entry) => entry.valueText).length,
+              total: availableEntries.length,
             }),
           },
           { value: 'ranking', label: t('scores.rankingTab') },
@@ -139,7 +157,9 @@ export function ScoreSheet({ context, settings, onEditSettings }: ScoreSheetProp
             <RankingRow
               key={item.id}
               rank={rank}
-              name={nameByStudentId.get(item.studentId) ?? ''}
+              name={item.name}
+              icon={item.team && <BibIcon team={item.team} />}
+              detail={item.memberNames}
               value={formatValue(item.payload.value)}
             />
           ))}

@@ -11,12 +11,21 @@ import {
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { undoStackCleared } from '@/state/undoSlice';
-import { ToolScreen, useInstanceResults, useToolWriter } from '../shared';
+import {
+  buildTeamChanges,
+  copyTeams,
+  TeamSetPicker,
+  ToolScreen,
+  useInstanceResults,
+  useTeamSetSelection,
+  useToolWriter,
+} from '../shared';
 import type { InstanceOf, ToolContext } from '../types';
 import { buildScorePayload, type ScoresSettings } from './scoreFormat';
 
 const MAX_ATTEMPT_COUNT = 6;
 const MAX_TITLE_LENGTH = 40;
+const MODES = ['individual', 'team'] as const;
 const UNITS = ['points', 'seconds', 'metres'] as const;
 const DIRECTIONS = ['higher', 'lower'] as const;
 const DEFAULT_SETTINGS: ScoresSettings = {
@@ -43,15 +52,25 @@ export function ScoresSetup({ context, onDone }: ScoresSetupProps): ReactElement
   const updateSettings = (fields: Partial<ScoresSettings>): void =>
     setSettings({ ...settings, ...fields });
   const usedAttemptCount = Math.max(1, ...results.map((result) => result.payload.attempts.length));
+  const selection = useTeamSetSelection(context.classRow.id);
+  // The mode and the teams are fixed once the sheet exists.
+  const needsTeams = !context.instance && settings.mode === 'team';
 
   const save = (): void => {
     const savedSettings = { ...settings, title: settings.title.trim() };
     // Each Result repeats the title, unit and direction, and its best attempt depends on them.
     const resultChanges = results.flatMap((result) => {
       const payload = buildScorePayload(savedSettings, result.payload.attempts);
-      return payload ? [writer.buildResultChange(result.studentId, 'score', payload)] : [];
+      return payload
+        ? [writer.buildResultChange(result.studentId, 'score', { ...result.payload, ...payload })]
+        : [];
     });
-    writer.write([writer.buildInstanceChange({ settings: savedSettings }), ...resultChanges]);
+    const teams = needsTeams ? copyTeams(selection.selectedSet?.teams ?? [], context) : [];
+    writer.write([
+      writer.buildInstanceChange({ settings: savedSettings }),
+      ...buildTeamChanges(teams),
+      ...resultChanges,
+    ]);
     dispatch(undoStackCleared(context.instanceId));
     onDone();
   };
@@ -66,11 +85,21 @@ export function ScoresSetup({ context, onDone }: ScoresSetupProps): ReactElement
         <Button
           fill
           label={context.instance ? t('common.save') : t('scores.begin')}
+          disabled={needsTeams && !selection.selectedSet}
           onPress={save}
         />
       }
     >
       <Column gap="lg">
+        {!context.instance && (
+          <SegmentedControl
+            label={t('scores.mode')}
+            options={MODES.map((mode) => ({ value: mode, label: t(`scores.modes.${mode}`) }))}
+            value={settings.mode}
+            onChange={(mode) => updateSettings({ mode })}
+          />
+        )}
+        {needsTeams && <TeamSetPicker context={context} selection={selection} />}
         <TextField
           label={t('scores.event')}
           placeholder={t('scores.eventPlaceholder')}

@@ -1,7 +1,7 @@
 import { filterResults, type ResultOf } from '@chalkline/domain';
 import type { InstanceOf, ResultDefinition, ToolDefinition } from '../types';
 import { ScoreEditorSheet } from './ScoreEditorSheet';
-import { formatScore, getScoreTitle, rankResults } from './scoreFormat';
+import { findRank, formatScore, getScoreTitle } from './scoreFormat';
 import { buildScoresReport } from './scoresReport';
 import { ScoresScreen } from './ScoresScreen';
 
@@ -11,14 +11,13 @@ const scoreResult: ResultDefinition<ResultOf<'score'>> = {
   tone: 'info',
   getName: ({ t }) => t('scores.name'),
   describe(result, locale, instanceResults) {
-    const ranking = rankResults(filterResults(instanceResults, 'score'), result.payload.direction);
-    const rank = ranking.find(({ item }) => item.id === result.id)?.rank;
+    const position = findRank(result, filterResults(instanceResults, 'score'));
+    const rankText =
+      position &&
+      locale.t('common.rankOf', { rank: locale.formatRank(position.rank), total: position.total });
     return {
       title: getScoreTitle(result.payload, locale),
-      detail:
-        rank === undefined
-          ? undefined
-          : locale.t('common.rankOf', { rank: locale.formatRank(rank), total: ranking.length }),
+      detail: [result.payload.teamName, rankText].filter(Boolean).join(' · ') || undefined,
       value: formatScore(result.payload.value, result.payload.unit, locale),
     };
   },

@@ -1,9 +1,9 @@
 import type { Schemas } from '@chalkline/api';
-import { findBestAttempt, rankScores, type Ranked, type ResultOf } from '@chalkline/domain';
+import { findBestAttempt, rankScores, type ResultOf } from '@chalkline/domain';
 import type { Locale } from '@/locales';
 
 export type ScoresSettings = Schemas['ScoresSettings'];
-type ScorePayload = Schemas['ScorePayload'];
+export type ScorePayload = Schemas['ScorePayload'];
 
 export function getScoreTitle({ title }: { title: string }, { t }: Locale): string {
   return title || t('scores.name');
@@ -27,9 +27,16 @@ export function buildScorePayload(
   return value === null ? null : { title, unit, direction, attempts, value };
 }
 
-export function rankResults(
-  results: readonly ResultOf<'score'>[],
-  direction: ScorePayload['direction'],
-): Ranked<ResultOf<'score'>>[] {
-  return rankScores(results, (result) => result.payload.value, direction);
+/** Returns the rank of `result` among `instanceResults`, in which a team counts once. */
+export function findRank(
+  result: ResultOf<'score'>,
+  instanceResults: readonly ResultOf<'score'>[],
+): { rank: number; total: number } | undefined {
+  const getEntrantId = (row: ResultOf<'score'>): string => row.payload.teamId ?? row.studentId;
+  const valueByEntrantId = new Map(
+    instanceResults.map((row) => [getEntrantId(row), row.payload.value]),
+  );
+  const ranking = rankScores([...valueByEntrantId], ([, value]) => value, result.payload.direction);
+  const rank = ranking.find(({ item: [id] }) => id === getEntrantId(result))?.rank;
+  return rank === undefined ? undefined : { rank, total: ranking.length };
 }

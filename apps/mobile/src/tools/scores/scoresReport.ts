@@ -1,31 +1,39 @@
-import { filterResults } from '@chalkline/domain';
 import type { ExportableReport } from '@/hooks/useReportExport';
-import { buildTableReport } from '../shared';
+import { buildTableReport, indexResultsByStudent, selectInstanceTeams } from '../shared';
 import type { InstanceOf, ReportSource } from '../types';
-import { getScoreTitle, rankResults } from './scoreFormat';
+import { buildEntrants, rankEntrants } from './scoreEntrants';
+import { getScoreTitle } from './scoreFormat';
 
 export function buildScoresReport(source: ReportSource<InstanceOf<'scores'>>): ExportableReport {
-  const { settings } = source.instance;
-  const { t } = source.locale;
-  const nameByStudentId = new Map(source.roster.map(({ student, name }) => [student.id, name]));
+  const { instance, roster, locale } = source;
+  const { settings } = instance;
+  const { t } = locale;
+  const isTeamMode = settings.mode === 'team';
+  const entrants = buildEntrants({
+    settings,
+    roster,
+    teams: selectInstanceTeams(source.state, instance),
+    resultByStudentId: indexResultsByStudent(source.results, 'score'),
+    locale,
+  });
   const attemptIndexes = settings.attemptCount > 1 ? [...Array(settings.attemptCount).keys()] : [];
-  return buildTableReport(source, getScoreTitle(settings, source.locale), {
+  return buildTableReport(source, getScoreTitle(settings, locale), {
     columns: [
       { label: t('common.rankColumn'), align: 'center' },
-      { label: t('common.student') },
+      { label: t(isTeamMode ? 'savedTeams.team' : 'common.student') },
+      ...(isTeamMode ? [{ label: t('common.students') }] : []),
       ...attemptIndexes.map((index) => ({
         label: t('scores.attempt', { number: index + 1 }),
         align: 'right' as const,
       })),
       { label: t(`scores.units.${settings.unit}`), align: 'right' },
     ],
-    rows: rankResults(filterResults(source.results, 'score'), settings.direction).map(
-      ({ item, rank }) => [
-        rank,
-        nameByStudentId.get(item.studentId) ?? '',
-        ...attemptIndexes.map((index) => item.payload.attempts[index] ?? null),
-        item.payload.value,
-      ],
-    ),
+    rows: rankEntrants(entrants, settings.direction).map(({ item, rank }) => [
+      rank,
+      item.name,
+      ...(isTeamMode ? [item.memberNames ?? null] : []),
+      ...attemptIndexes.map((index) => item.payload.attempts[index] ?? null),
+      item.payload.value,
+    ]),
   });
 }
