@@ -1,5 +1,6 @@
 import type { ResultTool } from '@chalkline/domain';
 import { counterTool } from './counter';
+import { drawTool } from './draw';
 import { impactsTool } from './impacts';
 import { lapsTool } from './laps';
 import { observationTool } from './observation';
@@ -8,7 +9,9 @@ import { scoresTool } from './scores';
 import { speedTestTool } from './speedTest';
 import { summaryResult } from './summary';
 import { swimmingTool } from './swimming';
+import { teamsTool } from './teams';
 import { timerTool } from './timer';
+import { tournamentTool } from './tournament';
 import type { ResultDefinition, ToolDefinition } from './types';
 
 /** The tool grid, in display order: timing tools, scoring tools, team tools. */
@@ -22,6 +25,9 @@ export const TOOLS: readonly ToolDefinition[] = [
   impactsTool,
   counterTool,
   swimmingTool,
+  teamsTool,
+  tournamentTool,
+  drawTool,
 ];
 
 export const RESULT_DEFINITIONS: readonly ResultDefinition[] = [
