@@ -19,6 +19,7 @@ def select_versions(table: SyncTable, teacher_id: str, ids: Collection[str]) -> 
     columns = table.sql.c
     records = db.session.execute(
         select(*table.columns, columns.device_id)
+        # Every index starts with teacher_id: stale statistics must not turn this into a scan.
         .with_hint(table.sql, "FORCE INDEX (PRIMARY)")
         .where(columns.teacher_id == teacher_id, columns.id.in_(ids))
     )
