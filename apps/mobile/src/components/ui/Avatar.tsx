@@ -4,7 +4,7 @@ import { getTint, radius, useTheme, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface AvatarProps {
+export interface AvatarProps {
   icon?: IconName;
   initials?: string;
   tone?: Tone;

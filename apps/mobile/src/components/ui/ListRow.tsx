@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '@/theme';
+import { Avatar, type AvatarProps } from './Avatar';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MIN_ROW_HEIGHT = 56;
+const VERTICAL_PADDING = 10;
 
 interface ListRowProps {
   title: string;
@@ -12,6 +16,8 @@ interface ListRowProps {
   value?: string;
   titleColor?: ColorName;
   leading?: ReactNode;
+  /** Initials, drawn under the pressable area so that they are not part of its visible label. */
+  monogram?: AvatarProps & { initials: string; size: number };
   /** Rendered outside the pressable area, so it can be a control of its own. */
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -26,6 +32,7 @@ export function ListRow({
   value,
   titleColor,
   leading,
+  monogram,
   trailing,
   hasChevron,
   accessibilityLabel,
@@ -52,18 +59,26 @@ export function ListRow({
       {hasChevron && <Icon name="chevron-right" color="textSecondary" />}
     </>
   );
+  const monogramWidth = monogram ? monogram.size + spacing.md : 0;
+  const minHeight = Math.max(MIN_ROW_HEIGHT, (monogram?.size ?? 0) + 2 * VERTICAL_PADDING);
+  const contentStyle = [styles.content, { paddingLeft: monogramWidth, minHeight }];
   return (
     <Row>
+      {monogram && (
+        <View style={styles.monogram}>
+          <Avatar {...monogram} />
+        </View>
+      )}
       {onPress ? (
         <Touchable
           aria-label={accessibilityLabel ?? [title, subtitle, value].filter(Boolean).join(', ')}
           onPress={onPress}
-          style={styles.content}
+          style={contentStyle}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {trailing}
     </Row>
@@ -73,11 +88,11 @@ export function ListRow({
 const styles = StyleSheet.create({
   content: {
     flex: 1,
-    minHeight: 56,
-    paddingVertical: 10,
+    paddingVertical: VERTICAL_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
   },
+  monogram: { position: 'absolute', top: 0, bottom: 0, left: 0, justifyContent: 'center' },
   value: { maxWidth: '45%', fontSize: 16 },
 });
