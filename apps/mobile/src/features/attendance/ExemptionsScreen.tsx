@@ -9,7 +9,6 @@ import {
 import { Fragment, type ReactElement } from 'react';
 import { Sheet, useCloseSheet, useSheets } from '@/components/sheets';
 import {
-  Avatar,
   Banner,
   Button,
   ChipGroup,
@@ -111,7 +110,7 @@ function ExemptionListRow({ exemption, tone }: ExemptionListRowProps): ReactElem
       hasChevron
       title={formatStudentName(student)}
       subtitle={exemption.reason ? `${dates}\n${exemption.reason}` : dates}
-      leading={<Avatar shape="circle" tone={tone} initials={getStudentInitials(student)} />}
+      monogram={{ shape: 'circle', size: 40, tone, initials: getStudentInitials(student) }}
       onPress={() => sheets.open(<ExemptionSheet student={student} exemption={exemption} />)}
     />
   );

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSheets } from '@/components/sheets';
-import { Avatar, Card, IconButton, ListRow } from '@/components/ui';
+import { Card, IconButton, ListRow } from '@/components/ui';
 import { getSessionTitle } from '@/features/sessions/sessionFormat';
 import { useLocale } from '@/hooks/useLocale';
 import { useChildRows } from '@/hooks/useRows';
@@ -44,7 +44,7 @@ export function ClassCard({ classRow, today, tone }: ClassCardProps): ReactEleme
       <ListRow
         title={classRow.name}
         subtitle={subtitleLines.filter(Boolean).join('\n')}
-        leading={<Avatar size={52} tone={tone} initials={getClassInitials(classRow.name)} />}
+        monogram={{ size: 52, tone, initials: getClassInitials(classRow.name) }}
         trailing={
           <IconButton
             variant="plain"

@@ -3,7 +3,7 @@ import { getStudentInitials } from '@chalkline/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar, Button, ListCard, ListRow, Row, SectionHeader, Text } from '@/components/ui';
+import { Button, ListCard, ListRow, Row, SectionHeader, Text } from '@/components/ui';
 import { formatAttendanceCounts, formatTodayStatus } from '@/features/attendance/attendanceFormat';
 import { ExcusedToggle } from '@/features/attendance/ExcusedToggle';
 import { useLocale } from '@/hooks/useLocale';
@@ -50,14 +50,12 @@ export function StudentList({ classRow, roster, today }: StudentListProps): Reac
             title={entry.name}
             titleColor={entry.status === 'present' ? 'text' : 'textSecondary'}
             subtitle={formatTodayStatus(entry, today, locale)}
-            leading={
-              <Avatar
-                shape="circle"
-                size={36}
-                tone={entry.status === 'present' ? 'info' : 'neutral'}
-                initials={getStudentInitials(entry.student)}
-              />
-            }
+            monogram={{
+              shape: 'circle',
+              size: 36,
+              tone: entry.status === 'present' ? 'info' : 'neutral',
+              initials: getStudentInitials(entry.student),
+            }}
             hasChevron={isArchived}
             trailing={!isArchived && <ExcusedToggle entry={entry} today={today} />}
             onPress={() => router.push(`/classes/${classRow.id}/students/${entry.student.id}`)}

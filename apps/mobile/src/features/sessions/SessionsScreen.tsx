@@ -4,15 +4,7 @@ import { selectSessionResults } from '@chalkline/sync';
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useSheets } from '@/components/sheets';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  ListCard,
-  ListRow,
-  Screen,
-  SectionHeader,
-} from '@/components/ui';
+import { Button, EmptyState, ListCard, ListRow, Screen, SectionHeader } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClockValue';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
@@ -90,13 +82,11 @@ function SessionListRow({ session, today }: { session: SessionRow; today: string
       hasChevron
       title={getSessionTitle(session, locale)}
       subtitle={subtitleLines.filter(Boolean).join('\n')}
-      leading={
-        <Avatar
-          size={46}
-          tone={isOpen ? 'accent' : 'neutral'}
-          initials={formatDate(session.date, 'day')}
-        />
-      }
+      monogram={{
+        size: 46,
+        tone: isOpen ? 'accent' : 'neutral',
+        initials: formatDate(session.date, 'day'),
+      }}
       onPress={() => router.push(getSessionHref(session))}
     />
   );

@@ -12,7 +12,7 @@ export const attendance: typeof en.attendance = {
   excusedToday: 'Dispense du jour',
   absentToday: 'Absence aujourd’hui',
   excusedUntil: 'Dispense jusqu’au {{date}}',
-  toggleLabel: 'Dispense du jour : {{name}}',
+  toggleLabel: 'Dispense du jour : {{name}}',
   removal: {
     title: '{{name}} a une dispense jusqu’au {{date}}',
     message: 'Les jours de dispense déjà passés restent dans le dossier.',
@@ -28,7 +28,7 @@ export const attendance: typeof en.attendance = {
   exemptions: {
     title: 'Dispenses',
     add: 'Ajouter une dispense',
-    chooseStudent: 'Qui est dispensé ?',
+    chooseStudent: 'Qui est dispensé ?',
     groups: { current: 'Dispensés aujourd’hui', upcoming: 'À venir', past: 'Passées' },
     nobodyToday: 'Personne n’est dispensé aujourd’hui.',
     emptyTitle: 'Aucune dispense',
@@ -38,7 +38,7 @@ export const attendance: typeof en.attendance = {
     dayCount_other: '{{count}} jours',
     weekCount_one: '{{count}} semaine',
     weekCount_other: '{{count}} semaines',
-    formTitle: 'Dispense : {{name}}',
+    formTitle: 'Dispense : {{name}}',
     from: 'Du',
     to: 'Au',
     duration: 'Durée',
@@ -47,7 +47,7 @@ export const attendance: typeof en.attendance = {
     reasonHint: 'Visible ici et dans le dossier, jamais dans un outil.',
     invalidRange: 'Le dernier jour ne peut pas précéder le premier.',
     delete: 'Supprimer la dispense',
-    deleteTitle: 'Supprimer cette dispense ?',
-    deleteMessage: '{{range}} : {{name}} n’aura plus de dispense à ces dates.',
+    deleteTitle: 'Supprimer cette dispense ?',
+    deleteMessage: '{{range}} : {{name}} n’aura plus de dispense à ces dates.',
   },
 };

@@ -48,13 +48,13 @@ export const classes: typeof en.classes = {
       'Cette classe est archivée. Ses dossiers, ses séances et son tableau de période restent consultables.',
   },
   deletion: {
-    title: 'Supprimer {{name}} ?',
+    title: 'Supprimer {{name}} ?',
     message:
       'Ses élèves seront supprimés avec tous leurs résultats, leurs dispenses et les séances, sur tous vos appareils. C’est définitif.',
     countedMessage:
       'Ses {{studentCount}} élèves seront supprimés avec tous leurs résultats, leurs dispenses et les séances, sur tous vos appareils. C’est définitif.',
     archiveHint:
-      'Pour garder les résultats, archivez la classe : elle quitte la liste et reste consultable.',
+      'Pour garder les résultats, archivez la classe : elle quitte la liste et reste consultable.',
     archiveInstead: 'Archiver plutôt',
     confirm: 'Supprimer la classe',
     done: '{{name}} est supprimée.',

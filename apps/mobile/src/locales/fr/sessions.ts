@@ -5,7 +5,7 @@ export const sessions: typeof en.sessions = {
   untitled: 'Séance',
   start: 'Lancer la séance',
   resume: 'Reprendre la séance',
-  resumeNamed: 'Reprendre la séance : {{name}}',
+  resumeNamed: 'Reprendre la séance : {{name}}',
   inSession: 'En cours',
   ended: 'Terminée',
   minutes: '{{minutes}} min',
@@ -40,23 +40,23 @@ export const sessions: typeof en.sessions = {
     paused: 'En pause',
     options: 'Options de {{title}}',
     open: 'Ouvrir',
-    deleteTitle: 'Supprimer « {{title}} » ?',
+    deleteTitle: 'Supprimer « {{title}} » ?',
     deleteMessage: 'Ce relevé sera retiré de la séance, sur tous vos appareils.',
   },
   end: {
     action: 'Terminer la séance',
-    title: 'Terminer la séance ?',
+    title: 'Terminer la séance ?',
     message: 'Place au bilan. Vous pourrez rouvrir la séance pour corriger un résultat.',
     clocksMessage_one:
-      'Un chrono n’est pas arrêté. Ouvrez-le pour relever les élèves encore en course, ou arrêtez-le maintenant : les relevés sont conservés.',
+      'Un chrono n’est pas arrêté. Ouvrez-le pour relever les élèves encore en course, ou arrêtez-le maintenant : les relevés sont conservés.',
     clocksMessage_other:
-      '{{count}} chronos ne sont pas arrêtés. Ouvrez-les pour relever les élèves encore en course, ou arrêtez-les maintenant : les relevés sont conservés.',
+      '{{count}} chronos ne sont pas arrêtés. Ouvrez-les pour relever les élèves encore en course, ou arrêtez-les maintenant : les relevés sont conservés.',
     stopAndEnd: 'Arrêter et terminer la séance',
     cancel: 'Continuer la séance',
   },
   deletion: {
     action: 'Supprimer la séance',
-    title: 'Supprimer cette séance ?',
+    title: 'Supprimer cette séance ?',
     message:
       'Tous ses relevés seront supprimés, sur tous vos appareils. L’appel et les dispenses sont conservés.',
     results_one: '{{count}} résultat sera aussi retiré du dossier d’un élève.',

@@ -28,7 +28,7 @@ export const students: typeof en.students = {
   },
   deletion: {
     action: 'Supprimer l’élève',
-    title: 'Supprimer {{name}} ?',
+    title: 'Supprimer {{name}} ?',
     message:
       'Son dossier sera supprimé avec tous ses résultats, ses étapes de natation et ses dispenses, sur tous vos appareils. C’est définitif.',
     done: '{{name}} ne fait plus partie de la classe.',
