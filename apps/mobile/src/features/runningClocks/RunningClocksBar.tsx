@@ -1,11 +1,10 @@
-import { getScheduleDurationS, getTimerStatus } from '@chalkline/domain';
+import { formatDuration, getScheduleDurationS, getTimerStatus } from '@chalkline/domain';
 import { router, useLocalSearchParams, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ClockText } from '@/components/ClockText';
 import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useClockValue } from '@/hooks/useClockValue';
+import { useClockValue, useElapsedMs } from '@/hooks/useClockValue';
 import { useLocale } from '@/hooks/useLocale';
 import { useRow } from '@/hooks/useRows';
 import { DEVICE_TIMER_CLOCK_ID } from '@/state/deviceTimerSlice';
@@ -54,6 +53,9 @@ function ClockButton({ clock, isCompact }: ClockButtonProps): ReactElement {
     .filter(Boolean)
     .join(' · ');
   const countdownFromS = clock.schedule?.isCountdown ? getScheduleDurationS(clock.schedule) : null;
+  const elapsedS = Math.max(0, useElapsedMs(clock.timerState, 1000) / 1000);
+  const shownS = countdownFromS === null ? elapsedS : Math.max(0, countdownFromS - elapsedS);
+  const time = formatDuration(shownS, { padMinutes: true });
   const tone = isInterrupted ? 'danger' : 'accent';
 
   const openClock = (): void => {
@@ -63,7 +65,7 @@ function ClockButton({ clock, isCompact }: ClockButtonProps): ReactElement {
 
   return (
     <Touchable
-      aria-label={[t('clock.returnTo', { name }), detail].filter(Boolean).join(', ')}
+      aria-label={[t('clock.returnTo', { name }), detail, time].filter(Boolean).join(', ')}
       onPress={openClock}
       style={[styles.button, getTint(theme, theme.colors[tone])]}
     >
@@ -78,12 +80,9 @@ function ClockButton({ clock, isCompact }: ClockButtonProps): ReactElement {
           </Text>
         ) : null}
       </Column>
-      <ClockText
-        variant="value"
-        color={tone}
-        timerState={clock.timerState}
-        countdownFromS={countdownFromS ?? undefined}
-      />
+      <Text variant="value" color={tone}>
+        {time}
+      </Text>
       {!isCompact && <Icon name="chevron-right" color={tone} />}
     </Touchable>
   );

@@ -62,7 +62,7 @@ test('the track goes on when the screen is left', async () => {
 test('the bar leads back to the clock', async () => {
   await startSpeedTest();
   await pressButton('Back');
-  await pressButton('Back to Speed test, 5e B');
+  await pressButton('Back to Speed test, 5e B, 00:00');
   expect(screen.getByText('Stage 1')).toBeOnTheScreen();
 });
 
