@@ -26,14 +26,17 @@ export function getCertificateDate(swimSteps: readonly SwimStep[]): string | nul
   return dates.length === SWIM_STEP_COUNT ? (dates.sort().at(-1) ?? null) : null;
 }
 
+/** Returns the steps that were validated on or before `date`. */
+export function filterStepsUntil(swimSteps: readonly SwimStep[], date: string): SwimStep[] {
+  return swimSteps.filter((step) => step.validatedAt && step.validatedAt <= date);
+}
+
 /** Returns null if the student had no validated step on `sessionDate`. */
 export function buildSwimPayload(
   swimSteps: readonly SwimStep[],
   sessionDate: string,
 ): Schemas['SwimPayload'] | null {
-  const validatedSteps = listValidatedSteps(
-    swimSteps.filter((step) => step.validatedAt && step.validatedAt <= sessionDate),
-  );
+  const validatedSteps = listValidatedSteps(filterStepsUntil(swimSteps, sessionDate));
   const sessionSteps = listValidatedSteps(
     swimSteps.filter((step) => step.validatedAt === sessionDate),
   );

@@ -14,6 +14,10 @@ import { formatMark, getObservationTitle } from './observationFormat';
 
 const MAX_PORTRAIT_CRITERION_COUNT = 6;
 
+function getOrientation({ criteria }: ObservationSettings): Report['orientation'] {
+  return criteria.length > MAX_PORTRAIT_CRITERION_COUNT ? 'landscape' : 'portrait';
+}
+
 function buildCriterionColumns({ criteria }: ObservationSettings): ReportColumn[] {
   return criteria.map(({ label }) => ({ label, align: 'center' }));
 }
@@ -43,6 +47,7 @@ export function buildObservationReport(
   const printedTable = buildTable((value) => (hasStars ? formatMark(value, settings.mode) : value));
   return {
     ...buildTableReport(source, getObservationTitle(settings, source.locale), printedTable),
+    orientation: getOrientation(settings),
     csvTable: buildTable((value) => value),
   };
 }
@@ -63,7 +68,7 @@ export function buildBlankSheet(
     title: getObservationTitle(settings, source.locale),
     subtitle: formatReportSubtitle(source),
     language,
-    orientation: settings.criteria.length > MAX_PORTRAIT_CRITERION_COUNT ? 'landscape' : 'portrait',
+    orientation: getOrientation(settings),
     sections: [
       {
         blocks: [

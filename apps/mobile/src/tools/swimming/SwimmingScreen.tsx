@@ -4,16 +4,19 @@ import { SegmentedControl } from '@/components/ui';
 import { UndoButton } from '@/components/UndoButton';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
+import type { ExportableReport } from '@/hooks/useReportExport';
 import { filterPresent } from '@/hooks/useRoster';
 import { ToolScreen } from '../shared';
 import { ScrollArea } from '../shared/marking';
 import { ClassOverview, PrintAllButton } from './ClassOverview';
 import { selectCurrentStep, StepView, ValidateEveryoneButton } from './StepView';
 import { SwimmerScreen } from './SwimmerScreen';
+import { buildSwimmingReport } from './swimmingReports';
 import { useSessionSwimWriter, type SwimmingContext } from './useSwimWriter';
 
 function ClassScreen({ context }: { context: SwimmingContext }): ReactElement {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { roster } = context;
   const store = useAppStore();
   const writer = useSessionSwimWriter(context, 'step');
@@ -21,9 +24,12 @@ function ClassScreen({ context }: { context: SwimmingContext }): ReactElement {
     (context.instance ?? context.previousInstance)?.settings.view ?? 'student',
   );
   const [stepNo, setStepNo] = useState(() => selectCurrentStep(store.getState(), roster));
+  // Steps outlive a session, so the class table prints before this session has an instance.
+  const buildReport = (): ExportableReport =>
+    buildSwimmingReport({ ...context, state: store.getState(), locale });
   return (
     <ToolScreen
-      context={context}
+      context={{ ...context, buildReport }}
       title={t('swimming.title')}
       isScrollable={false}
       footer={

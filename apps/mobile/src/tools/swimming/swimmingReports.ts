@@ -1,6 +1,7 @@
 import type { ClassRow, SwimStepRow } from '@chalkline/api';
 import {
   countValidatedSteps,
+  filterStepsUntil,
   getCertificateDate,
   getStepDate,
   SWIM_STEP_COUNT,
@@ -13,7 +14,7 @@ import type { Locale } from '@/locales';
 import type { RootState } from '@/store';
 import { buildTableReport } from '../shared';
 import { buildRosterTable } from '../shared/marking';
-import type { InstanceOf, ReportSource } from '../types';
+import type { ReportSource } from '../types';
 
 const ATTESTATIONS = ['continuous', 'alert', 'rules', 'limits'] as const;
 const FIELDS = ['fullName', 'birthDate', 'school', 'issueDate'] as const;
@@ -96,9 +97,9 @@ export function buildCertificates(
   };
 }
 
-/** The class's current steps. The printed table has check marks, and the CSV table has ISO dates. */
+/** The steps as of the session's date: check marks in print, and ISO dates in the CSV table. */
 export function buildSwimmingReport(
-  source: ReportSource<InstanceOf<'swimming'>>,
+  source: Omit<ReportSource, 'instance' | 'results'>,
 ): ExportableReport {
   const { t, formatDate } = source.locale;
   const buildTable = (
@@ -113,7 +114,10 @@ export function buildSwimmingReport(
         { label: t('swimming.certificateColumn') },
       ],
       (studentId) => {
-        const steps = selectChildRows(source.state, 'swimStep', studentId);
+        const steps = filterStepsUntil(
+          selectChildRows(source.state, 'swimStep', studentId),
+          source.session.date,
+        );
         const certificateDate = getCertificateDate(steps);
         return [
           ...SWIM_STEP_NUMBERS.map((stepNo) => getStepDate(steps, stepNo)).map((date) =>
