@@ -24,7 +24,7 @@ test('acceptance check 5: swimming certificate', async ({ openDevice }) => {
   );
   await device.openClass();
   await device.tap('Swimming');
-  await device.tap('Adam B., 9 of 10 steps');
+  await device.tap('Adam B., 9/10');
   await expect(device.getText('VALIDATED')).toBeHidden();
   await expect(device.getControl('Print certificate')).toBeDisabled();
 
@@ -61,7 +61,7 @@ test('marks of the four tools sync to a second device', async ({ openDevice }) =
   await phone.tap('Increase Adam B.');
   await phone.tap('Done');
   await phone.tap('Swimming');
-  await phone.tap(/^Adam B\., 0 of 10/);
+  await phone.tap('Adam B., 0/10');
   await phone.tap('Validate all ten steps');
   await phone.returnToClasses();
   await phone.waitUntilSynced();
@@ -77,75 +77,77 @@ test('marks of the four tools sync to a second device', async ({ openDevice }) =
   await expect(tablet.getControl('Swimming certificate, VALIDATED')).toBeVisible();
 });
 
-for (const language of ['en', 'fr'] as const) {
-  test.describe(`reports of 40 students in ${language}`, () => {
-    test.use({ language });
+// French has the longer texts and the accents.
+test.describe('reports of 40 students', () => {
+  test.use({ language: 'fr' });
 
-    let device: Device;
-    test.beforeEach(async ({ openDevice }) => {
-      device = await openDevice(await createAccount(buildAssessedClass(() => 10)));
-      await device.waitUntilSynced();
-      await device.openClass();
-    });
-
-    async function printFromMenu(
-      name: string,
-      itemLabel: string | RegExp = device.t('common.print'),
-    ) {
-      await device.tap(device.t('common.export.open'));
-      return device.readPrintedPdf(() => device.tap(itemLabel), `${name}-${language}`);
-    }
-
-    /** Ignores whitespace, because a long name may wrap at a hyphen. */
-    function expectNames(pageTexts: string[]) {
-      const text = pageTexts.join('').replaceAll(' ', '');
-      for (const name of [LONG_FIRST_NAME, MARKUP_FIRST_NAME, 'Inès H.', 'Zoé P.'])
-        expect(text).toContain(name.replaceAll(' ', ''));
-    }
-
-    test('each certificate has one page', async () => {
-      await device.tap(device.t('swimming.name'));
-      const pdf = await device.readPrintedPdf(
-        () => device.tap(device.t('swimming.printAll', { count: 40 })),
-        `certificates-${language}`,
-      );
-      expect(pdf).toMatchObject({ pageSize: A4_PORTRAIT, pageCount: 40 });
-      expectNames(pdf.pageTexts);
-    });
-
-    test('the swimming table lists the class', async () => {
-      await device.tap(device.t('swimming.name'));
-      const pdf = await printFromMenu('swimming');
-      expect(pdf).toMatchObject({ pageSize: A4_PORTRAIT, pageCount: 1 });
-      expectNames(pdf.pageTexts);
-    });
-
-    test('the filled observation sheet repeats its header', async () => {
-      await continueTool(device, device.t('observation.name'));
-      const pdf = await printFromMenu('observation');
-      expect(pdf).toMatchObject({ pageSize: A4_LANDSCAPE, pageCount: 2 });
-      expectNames(pdf.pageTexts);
-      for (const text of pdf.pageTexts) expect(text).toMatch(/Refereeing.*★/);
-    });
-
-    test('the blank observation sheet has no mark', async () => {
-      await continueTool(device, device.t('observation.name'));
-      const pdf = await printFromMenu(
-        'observation-blank',
-        new RegExp(`^${device.t('observation.printBlank')}`),
-      );
-      expect(pdf).toMatchObject({ pageSize: A4_LANDSCAPE, pageCount: 4 });
-      expectNames(pdf.pageTexts);
-      expect(pdf.pageTexts.join()).not.toContain('★');
-    });
-
-    for (const tool of ['impacts', 'counter'] as const) {
-      test(`the ${tool} table lists the class`, async () => {
-        await continueTool(device, device.t(`${tool}.name`));
-        const pdf = await printFromMenu(tool);
-        expect(pdf).toMatchObject({ pageSize: A4_PORTRAIT, pageCount: 1 });
-        expectNames(pdf.pageTexts);
-      });
-    }
+  let device: Device;
+  test.beforeEach(async ({ openDevice }) => {
+    device = await openDevice(await createAccount(buildAssessedClass(() => 10)));
+    await device.waitUntilSynced();
+    await device.openClass();
   });
-}
+
+  async function printFromMenu(
+    name: string,
+    itemLabel: string | RegExp = device.t('common.print'),
+  ) {
+    await device.tap(device.t('common.export.open'));
+    return device.readPrintedPdf(() => device.tap(itemLabel), name);
+  }
+
+  /** Ignores whitespace, because a long name may wrap at a hyphen. */
+  function expectNames(pageTexts: string[]) {
+    const text = pageTexts.join('').replaceAll(' ', '');
+    for (const name of [LONG_FIRST_NAME, MARKUP_FIRST_NAME, 'Inès H.', 'Zoé P.'])
+      expect(text).toContain(name.replaceAll(' ', ''));
+  }
+
+  test('each certificate has one page', async () => {
+    await device.tap(device.t('swimming.name'));
+    const pdf = await device.readPrintedPdf(
+      () => device.tap(device.t('swimming.printAll', { count: 40 })),
+      'certificates',
+    );
+    expect(pdf).toMatchObject({ pageSize: A4_PORTRAIT, pageCount: 40 });
+    expectNames(pdf.pageTexts);
+  });
+
+  test('the swimming table lists the class', async () => {
+    await device.tap(device.t('swimming.name'));
+    const pdf = await printFromMenu('swimming');
+    expect(pdf).toMatchObject({ pageSize: A4_PORTRAIT, pageCount: 1 });
+    expectNames(pdf.pageTexts);
+  });
+
+  test('the filled observation sheet repeats its header', async () => {
+    await continueTool(device, device.t('observation.name'));
+    const pdf = await printFromMenu('observation');
+    expect(pdf).toMatchObject({ pageSize: A4_LANDSCAPE, pageCount: 2 });
+    expectNames(pdf.pageTexts);
+    for (const text of pdf.pageTexts) expect(text).toMatch(/Refereeing.*★/);
+  });
+
+  test('the blank observation sheet has no mark', async () => {
+    await continueTool(device, device.t('observation.name'));
+    const pdf = await printFromMenu(
+      'observation-blank',
+      new RegExp(`^${device.t('observation.printBlank')}`),
+    );
+    expect(pdf).toMatchObject({ pageSize: A4_LANDSCAPE, pageCount: 3 });
+    expectNames(pdf.pageTexts);
+    expect(pdf.pageTexts.join()).not.toContain('★');
+  });
+
+  for (const [tool, pageCount] of [
+    ['impacts', 1],
+    ['counter', 2],
+  ] as const) {
+    test(`the ${tool} table lists the class`, async () => {
+      await continueTool(device, device.t(`${tool}.name`));
+      const pdf = await printFromMenu(tool);
+      expect(pdf).toMatchObject({ pageSize: A4_PORTRAIT, pageCount });
+      expectNames(pdf.pageTexts);
+    });
+  }
+});

@@ -138,7 +138,7 @@ export async function continueTool(device: Device, toolName: string): Promise<vo
 
 /** `x` and `y` are fractions of the court's width and height. */
 export async function tapCourt(device: Device, x: number, y: number): Promise<void> {
-  const court = device.getControl(device.t('impacts.court'));
+  const court = device.getControl(device.t('impacts.court'), 'img');
   const { width = 0, height = 0 } = (await court.boundingBox()) ?? {};
   await court.click({ position: { x: x * width, y: y * height } });
 }

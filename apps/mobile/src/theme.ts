@@ -26,6 +26,7 @@ const darkColors = {
   danger: '#fb7185',
   info: '#7dd3fc',
   team: '#c4b5fd',
+  star: '#fbbf24',
   // A bib colour is also the colour of its team's name, so each keeps a contrast ratio of 4.5.
   redBib: '#fb7185',
   blueBib: '#7dd3fc',
@@ -58,6 +59,7 @@ const lightColors: Colors = {
   danger: '#be123c',
   info: '#03659b',
   team: '#6d28d9',
+  star: '#d97706',
   redBib: '#c81e1e',
   blueBib: '#1d4ed8',
   greenBib: '#146c36',

@@ -39,7 +39,7 @@ export const CERTIFICATE_RULES = `
 .recipient .long { font-size: 17pt; }
 
 .certificate {
-  position: relative; display: flex; flex-direction: column; justify-content: space-between;
+  position: relative; display: flex; flex-direction: column;
   min-height: 754pt; padding: 17pt 26pt 22pt; border: 2.25pt solid; font-size: 9pt;
 }
 @supports (-webkit-touch-callout: none) { .certificate { min-height: 704pt; } }
@@ -53,8 +53,8 @@ export const CERTIFICATE_RULES = `
 .certificate .badge svg { width: 12pt; height: 12pt; }
 .certificate h2 { margin-top: 10pt; padding-bottom: 3pt; border-bottom: 0.75pt solid; font-size: 10pt; }
 .certificate h2 + * { margin-top: 0; }
-.certificate .checklist { flex-grow: 1; display: flex; flex-direction: column; }
-.certificate .checklist li { flex-grow: 1; align-items: center; padding: 2pt 0; }
+.certificate .recipient { flex-grow: 1; display: flex; flex-direction: column; justify-content: center; gap: 2pt; }
+.certificate .checklist li { align-items: center; padding: 2.5pt 0; }
 .certificate .checkbox { margin: 0; }
 .certificate .fields { gap: 4pt 18pt; }
 .certificate .fields div { padding-bottom: 15pt; }

@@ -19,6 +19,7 @@ const NORMAL_FONT_SIZE = 9.5;
 const COMPACT_FONT_SIZE = 8;
 /** A generous average for the system sans-serif fonts, relative to the font size. */
 const CHARACTER_WIDTH_RATIO = 0.62;
+const WIDE_SYMBOLS = /[★☆]/g;
 const MIN_WORD_LENGTH = 3;
 const MAX_WORD_LENGTH = 18;
 const MAX_PREFERRED_LENGTH = 45;
@@ -29,8 +30,13 @@ function sumValues(values: number[]): number {
   return values.reduce((total, value) => total + value, 0);
 }
 
+/** Returns the length of `text`, in which each wide symbol counts as two characters. */
+function measureText(text: string): number {
+  return text.length + (text.match(WIDE_SYMBOLS)?.length ?? 0);
+}
+
 function getLongestWordLength(text: string): number {
-  return Math.max(...text.split(/[ \n]/).map((word) => word.length));
+  return Math.max(...text.split(/[ \n]/).map(measureText));
 }
 
 /** Measures a column. The label may wrap between words, so it adds nothing to `preferred`. */
@@ -38,8 +44,9 @@ export function measureColumn(label: string, texts: string[]): ColumnLengths {
   let wordLength = Math.max(MIN_WORD_LENGTH, getLongestWordLength(label));
   let textLength = 0;
   for (const text of texts) {
-    if (text.length > wordLength) wordLength = Math.max(wordLength, getLongestWordLength(text));
-    if (text.length > textLength) textLength = text.length;
+    const length = measureText(text);
+    if (length > wordLength) wordLength = Math.max(wordLength, getLongestWordLength(text));
+    if (length > textLength) textLength = length;
   }
   const minimum = Math.min(wordLength, MAX_WORD_LENGTH);
   if (textLength === 0) return { minimum, preferred: EMPTY_COLUMN_LENGTH };

@@ -15,6 +15,7 @@ interface ListRowProps {
   subtitle?: string;
   value?: string;
   titleColor?: ColorName;
+  maxTitleLines?: number;
   leading?: ReactNode;
   /** Initials, drawn under the pressable area so that they are not part of its visible label. */
   monogram?: AvatarProps & { initials: string; size: number };
@@ -31,6 +32,7 @@ export function ListRow({
   subtitle,
   value,
   titleColor,
+  maxTitleLines = 2,
   leading,
   monogram,
   trailing,
@@ -42,7 +44,7 @@ export function ListRow({
     <>
       {leading}
       <Column gap="none" fill>
-        <Text variant="strong" color={titleColor} numberOfLines={2}>
+        <Text variant="strong" color={titleColor} numberOfLines={maxTitleLines}>
           {title}
         </Text>
         {subtitle ? (

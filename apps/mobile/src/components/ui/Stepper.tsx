@@ -41,6 +41,7 @@ export function Stepper({
   return (
     <ListRow
       title={label}
+      maxTitleLines={4}
       subtitle={hint}
       trailing={
         <Row gap="xs">

@@ -10,7 +10,6 @@ export const impacts = {
   hint: 'Tap where the shot lands',
   court: 'Court',
   outcomes: { in: '{{zone}}, in', out: '{{zone}}, out' },
-  undo: { in: '{{name}}, in', out: '{{name}}, out' },
   percent: '{{value}}%',
   inCount: '{{inCount}} of {{shotCount}} in',
   noShot: 'No shot',

@@ -5,6 +5,7 @@ export const marking = {
   previous: 'Previous',
   next: 'Next',
   attendanceColumn: 'Attendance',
+  wholeClass: 'Class',
   total: 'Total',
   nobodyPresentTitle: 'Nobody is present',
   nobodyPresentMessage: 'Every student is excused or absent. Check the roll call for this session.',

@@ -31,7 +31,7 @@ export const observation = {
   printBlankDescription: 'For student observers',
   observer: 'Observer',
   blankInstructions: {
-    star: 'Colour in 0 to 3 stars for each criterion.',
+    star: 'Give 0 to 3 stars for each criterion.',
     multi: 'Add a tick each time you see the action.',
   },
 };

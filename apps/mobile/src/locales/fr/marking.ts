@@ -7,6 +7,7 @@ export const marking: typeof en.marking = {
   previous: 'Précédent',
   next: 'Suivant',
   attendanceColumn: 'Présence',
+  wholeClass: 'Classe',
   total: 'Total',
   nobodyPresentTitle: 'Personne n’est présent',
   nobodyPresentMessage:

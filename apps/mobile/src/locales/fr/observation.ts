@@ -33,7 +33,7 @@ export const observation: typeof en.observation = {
   printBlankDescription: 'Pour les élèves observateurs',
   observer: 'Observateur',
   blankInstructions: {
-    star: 'Colorie de 0 à 3 étoiles pour chaque critère.',
+    star: 'Donne de 0 à 3 étoiles pour chaque critère.',
     multi: 'Ajoute une coche chaque fois que tu vois l’action.',
   },
 };

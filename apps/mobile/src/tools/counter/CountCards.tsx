@@ -7,6 +7,7 @@ import type { RosterEntry } from '@/hooks/useRoster';
 import { sizes, spacing } from '@/theme';
 
 const CELL_PADDING = 3;
+const LARGE_BUTTON_SIZE = 60;
 
 /** Lays cards out in two columns on a phone, and in four on a tablet. */
 export function CountCardGrid({ children }: { children: ReactNode }): ReactElement {
@@ -25,17 +26,25 @@ interface CountCardProps {
   /** The student's name or the counter's label. */
   label: string;
   value: number;
+  /** Takes the whole width, with larger buttons. */
+  isLarge?: boolean;
   onAdjust: (delta: number) => void;
 }
 
-export function CountCard({ label, value, onAdjust }: CountCardProps): ReactElement {
+export function CountCard({ label, value, isLarge, onAdjust }: CountCardProps): ReactElement {
   const { t } = useLocale();
   return (
-    <Card style={styles.card}>
-      <Text variant="label" align="center" numberOfLines={2}>
-        {label}
-      </Text>
-      <Row gap="xxs">
+    <Card style={isLarge ? styles.largeCard : styles.card}>
+      {isLarge ? (
+        <Text variant="heading" style={styles.largeLabel}>
+          {label}
+        </Text>
+      ) : (
+        <Text variant="label" align="center" numberOfLines={2}>
+          {label}
+        </Text>
+      )}
+      <Row gap="xxs" style={isLarge && styles.largeControls}>
         <IconButton
           icon="minus"
           label={t('common.decrease', { label })}
@@ -56,7 +65,7 @@ export function CountCard({ label, value, onAdjust }: CountCardProps): ReactElem
         <IconButton
           icon="plus"
           variant="accent"
-          size={sizes.clockTarget}
+          size={isLarge ? LARGE_BUTTON_SIZE : sizes.clockTarget}
           label={t('common.increase', { label })}
           disabled={value >= MAX_COUNTER_VALUE}
           onPress={() => onAdjust(1)}
@@ -84,5 +93,13 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { padding: CELL_PADDING },
   card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, padding: spacing.sm },
+  largeCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  largeLabel: { flex: 1 },
+  largeControls: { width: 168 },
   unavailable: { justifyContent: 'center', backgroundColor: 'transparent', borderStyle: 'dashed' },
 });

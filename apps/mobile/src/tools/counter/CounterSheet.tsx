@@ -7,7 +7,7 @@ import {
   type CounterDefinition,
 } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
-import { ChipGroup, IconButton, SegmentedControl } from '@/components/ui';
+import { ChipGroup, Column, IconButton, SegmentedControl } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import type { RosterEntry } from '@/hooks/useRoster';
 import { ToolScreen, useStudentResult, useToolWriter } from '../shared';
@@ -30,10 +30,10 @@ interface SheetProps {
 interface CountCellProps extends SheetProps {
   entry: RosterEntry;
   counter: CounterDefinition;
-  label: string;
+  view: 'counter' | 'student';
 }
 
-function CountCell({ context, counters, entry, counter, label }: CountCellProps): ReactElement {
+function CountCell({ context, counters, entry, counter, view }: CountCellProps): ReactElement {
   const { formatSigned } = useLocale();
   const writer = useToolWriter(context);
   const studentId = entry.student.id;
@@ -48,7 +48,12 @@ function CountCell({ context, counters, entry, counter, label }: CountCellProps)
     );
   };
   return (
-    <CountCard label={label} value={getCount(counts, counter.id)} onAdjust={recordAdjustment} />
+    <CountCard
+      label={view === 'student' ? counter.label : entry.name}
+      isLarge={view === 'student'}
+      value={getCount(counts, counter.id)}
+      onAdjust={recordAdjustment}
+    />
   );
 }
 
@@ -71,7 +76,7 @@ export function CounterSheet({
   return (
     <ToolScreen
       context={context}
-      title={t('counter.title')}
+      title={t('counter.name')}
       isScrollable={false}
       actions={
         <IconButton icon="tune-variant" label={t('counter.editActions')} onPress={onEditCounters} />
@@ -106,7 +111,7 @@ export function CounterSheet({
                     {...sheetProps}
                     entry={entry}
                     counter={selectedCounter}
-                    label={entry.name}
+                    view={view}
                   />
                 ) : (
                   <UnavailableCard key={entry.student.id} entry={entry} />
@@ -129,17 +134,17 @@ export function CounterSheet({
             onSelect={selectStudent}
           />
           <ScrollArea>
-            <CountCardGrid>
+            <Column gap="sm">
               {counters.map((counter) => (
                 <CountCell
                   key={counter.id}
                   {...sheetProps}
                   entry={selectedEntry}
                   counter={counter}
-                  label={counter.label}
+                  view={view}
                 />
               ))}
-            </CountCardGrid>
+            </Column>
           </ScrollArea>
         </>
       )}

@@ -1,11 +1,9 @@
-import { getCount, sumCounts, type CounterDefinition } from '@chalkline/domain';
+import { getCount, sumCounts, type CounterDefinition, type CounterValue } from '@chalkline/domain';
 import type { ReactElement } from 'react';
-import { MetricCard } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { useInstanceResults } from '../shared';
-import { ClassTable, ScrollArea } from '../shared/marking';
+import { ClassTable } from '../shared/marking';
 import type { ToolContext } from '../types';
-import { CountCardGrid } from './CountCards';
 
 const TOTAL_COLUMN_ID = 'total';
 
@@ -24,30 +22,20 @@ export function CounterTotals({
   const { t, formatNumber } = useLocale();
   const resultByStudentId = useInstanceResults(context.instanceId, 'counter');
   const classCounts = [...resultByStudentId.values()].flatMap(({ payload }) => payload.counts);
-  const getCell = (studentId: string, columnId: string): string | undefined => {
-    const counts = resultByStudentId.get(studentId)?.payload.counts;
-    if (!counts) return undefined;
-    return formatNumber(
-      columnId === TOTAL_COLUMN_ID ? sumCounts(counts) : getCount(counts, columnId),
-    );
-  };
+  const formatCount = (counts: readonly CounterValue[], columnId: string): string =>
+    formatNumber(columnId === TOTAL_COLUMN_ID ? sumCounts(counts) : getCount(counts, columnId));
+  const totalColumns =
+    counters.length > 1 ? [{ id: TOTAL_COLUMN_ID, label: t('marking.total') }] : [];
   return (
-    <ScrollArea>
-      <CountCardGrid>
-        {counters.map(({ id, label }) => (
-          <MetricCard key={id} label={label} value={formatNumber(getCount(classCounts, id))} />
-        ))}
-      </CountCardGrid>
-      <ClassTable
-        roster={context.roster}
-        columns={
-          counters.length > 1
-            ? [...counters, { id: TOTAL_COLUMN_ID, label: t('marking.total') }]
-            : counters
-        }
-        getCell={getCell}
-        onSelectStudent={onSelectStudent}
-      />
-    </ScrollArea>
+    <ClassTable
+      roster={context.roster}
+      columns={[...counters, ...totalColumns]}
+      getCell={(studentId, columnId) => {
+        const counts = resultByStudentId.get(studentId)?.payload.counts;
+        return counts && formatCount(counts, columnId);
+      }}
+      getClassTotal={(columnId) => formatCount(classCounts, columnId)}
+      onSelectStudent={onSelectStudent}
+    />
   );
 }

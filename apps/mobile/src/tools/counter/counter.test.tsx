@@ -84,3 +84,15 @@ test('a new counter opens on the last actions', async () => {
   await pressButton('Start a new one');
   expect(await screen.findByRole('button', { name: 'Remove: Goals' })).toBeOnTheScreen();
 });
+
+test('a count is corrected in the folder', async () => {
+  const { getCounts } = await openCounter();
+  await pressButton('Increase Adam B.');
+  await pressButton('Done');
+  await pressButton('Adam B.');
+  await pressButton(/^Action counter,/);
+  await pressButton('View and correct');
+  await pressButton('Increase Shots');
+  await pressButton('Save');
+  expect(getCounts()).toEqual([['Passes 1', 'Shots 1']]);
+});

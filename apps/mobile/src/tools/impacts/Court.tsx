@@ -39,7 +39,7 @@ export function Court({ impacts, onAdd }: CourtProps): ReactElement {
 
   return (
     <Pressable
-      role="button"
+      role="img"
       aria-label={t('impacts.court')}
       accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
       onAccessibilityAction={({ nativeEvent }) => {

@@ -41,7 +41,7 @@ function StudentCourt({
     }
     const title = context.instance?.settings.title ?? null;
     if (!context.instance) writer.write([writer.buildInstanceChange({ settings: { title } })]);
-    writer.record(t(`impacts.undo.${impact.isIn ? 'in' : 'out'}`, { name }), [
+    writer.record(name, [
       writer.buildResultChange(student.id, 'impact', { title, impacts: [...impacts, impact] }),
     ]);
   };

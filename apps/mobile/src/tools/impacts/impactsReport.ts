@@ -22,7 +22,8 @@ function buildPrintedTable(source: ImpactsSource, getImpacts: GetImpacts): Repor
   return buildRosterTable(source, columns, (studentId) =>
     SCOPES.map((zone) => {
       const accuracy = calculateAccuracy(getImpacts(studentId), zone);
-      const counts = accuracy.shotCount > 0 ? ` (${accuracy.inCount}/${accuracy.shotCount})` : '';
+      const counts =
+        accuracy.shotCount > 0 ? `\u00A0(${accuracy.inCount}/${accuracy.shotCount})` : '';
       return formatAccuracy(accuracy, source.locale) + counts;
     }),
   );

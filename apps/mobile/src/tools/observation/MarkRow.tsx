@@ -48,7 +48,7 @@ function StarRating({ label, value, onChange }: MarkRowProps): ReactElement {
               <Icon
                 name={isFilled ? 'star' : 'star-outline'}
                 size={32}
-                color={isFilled ? 'warning' : 'textSecondary'}
+                color={isFilled ? 'star' : 'textSecondary'}
               />
             )}
           </Touchable>
@@ -61,14 +61,15 @@ function StarRating({ label, value, onChange }: MarkRowProps): ReactElement {
 /** One cell of the grid, as a list row. */
 export function MarkRow(props: MarkRowProps): ReactElement {
   const { label, mode, value, onChange } = props;
-  if (usesStars(mode)) return <ListRow title={label} trailing={<StarRating {...props} />} />;
+  if (usesStars(mode))
+    return <ListRow title={label} maxTitleLines={4} trailing={<StarRating {...props} />} />;
   return (
     <Stepper
       label={label}
       value={value ?? 0}
       min={0}
       max={MAX_TICK_COUNT}
-      formatValue={(count) => (count === 0 ? '–' : formatMark(count, mode))}
+      formatValue={(count) => (count === 0 ? '0' : formatMark(count, mode))}
       onChange={(count) => onChange(count === 0 ? null : count)}
     />
   );

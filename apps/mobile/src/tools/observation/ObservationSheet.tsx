@@ -23,12 +23,7 @@ import {
   useSelectedStudent,
 } from '../shared/marking';
 import { MarkRow } from './MarkRow';
-import {
-  formatMark,
-  formatObservationScore,
-  getObservationTitle,
-  type ObservationContext,
-} from './observationFormat';
+import { formatMark, formatObservationScore, type ObservationContext } from './observationFormat';
 import { buildBlankSheet } from './observationReports';
 import { useGridSnapshot } from './useGridSnapshot';
 
@@ -131,14 +126,12 @@ function GridView({
     return value === null ? undefined : formatMark(value, settings.mode);
   };
   return (
-    <ScrollArea>
-      <ClassTable
-        roster={context.roster}
-        columns={settings.criteria}
-        getCell={getCell}
-        onSelectStudent={onSelectStudent}
-      />
-    </ScrollArea>
+    <ClassTable
+      roster={context.roster}
+      columns={settings.criteria}
+      getCell={getCell}
+      onSelectStudent={onSelectStudent}
+    />
   );
 }
 
@@ -163,7 +156,7 @@ export function ObservationSheet({
   return (
     <ToolScreen
       context={context}
-      title={getObservationTitle(settings, locale)}
+      title={settings.title || t('observation.name')}
       isScrollable={false}
       actions={
         <IconButton icon="tune-variant" label={t('observation.editGrid')} onPress={onEditGrid} />

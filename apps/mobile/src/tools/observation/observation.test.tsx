@@ -157,3 +157,18 @@ test('the CSV export has numbers and leaves unobserved cells empty', async () =>
   await pressButton(/CSV/);
   expect(app.services.createdTexts[0]).toContain('Adam B.,2,,,2.0,\r\nAlice R.,,,,,Excused');
 });
+
+test('a correction in the folder can mark an unobserved criterion', async () => {
+  const { getMarks } = await openQuickStart();
+  await pressRadio('Adam B., 2 stars');
+  await pressButton('Done');
+  await pressButton('Adam B.');
+  await pressButton(/^Observation sheet,/);
+  await pressButton('View and correct');
+  await pressRadio('Technique, 3 stars');
+  await pressButton('Save');
+  expect(getMarks()).toEqual([
+    ['Effort', 2],
+    ['Technique', 3],
+  ]);
+});

@@ -62,7 +62,7 @@ export function buildBlankSheet(
   const table = buildRosterTable(
     { ...source, roster: filterPresent(source.roster) },
     buildCriterionColumns(settings),
-    () => settings.criteria.map(() => (hasStars ? formatMark(0, settings.mode) : null)),
+    () => settings.criteria.map(() => null),
   );
   return {
     title: getObservationTitle(settings, source.locale),

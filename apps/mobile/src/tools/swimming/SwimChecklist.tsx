@@ -1,5 +1,5 @@
-import type { SwimStepRow } from '@chalkline/api';
 import {
+  countValidatedSteps,
   getCertificateDate,
   getSchoolYear,
   getStepDate,
@@ -17,7 +17,7 @@ import { useToday } from '@/hooks/useClockValue';
 import { useLocale } from '@/hooks/useLocale';
 import { useChildRows } from '@/hooks/useRows';
 import { sizes, spacing } from '@/theme';
-import { formatSwimStatus, StepIcon, StepSegments } from './SwimProgress';
+import { StepIcon, StepSegments } from './SwimProgress';
 import type { Swimmer, SwimWriter } from './useSwimWriter';
 
 interface SwimChecklistProps {
@@ -25,11 +25,8 @@ interface SwimChecklistProps {
   writer: SwimWriter;
 }
 
-function StatusCard({
-  swimmer,
-  writer,
-  steps,
-}: SwimChecklistProps & { steps: readonly SwimStepRow[] }): ReactElement {
+export function SwimStatusCard({ swimmer, writer }: SwimChecklistProps): ReactElement {
+  const steps = useChildRows('swimStep', swimmer.id);
   const locale = useLocale();
   const { t } = locale;
   const certificateDate = getCertificateDate(steps);
@@ -54,7 +51,12 @@ function StatusCard({
   return (
     <Card style={styles.status}>
       <Column gap="sm" fill>
-        <Text variant="heading">{formatSwimStatus(steps, locale)}</Text>
+        <Text variant="heading">
+          {t('swimming.progress', {
+            validated: countValidatedSteps(steps),
+            total: SWIM_STEP_COUNT,
+          })}
+        </Text>
         <StepSegments steps={steps} />
       </Column>
       <Button
@@ -81,6 +83,8 @@ function StepRow({ swimmer, writer, stepNo, validatedAt, today }: StepRowProps):
   const showToast = useToast();
   const label = t(`swimming.steps.step${stepNo}`);
   const dateLabel = t('swimming.changeDate', { number: stepNo });
+  const formatStepDate = (date: string): string =>
+    formatDate(date, getSchoolYear(date) === getSchoolYear(today) ? 'short' : 'medium');
   const changeDate = (date: string): void => {
     if (date > today) showToast(t('swimming.futureDate'), 'danger');
     else writer.setStepDate(swimmer, stepNo, date);
@@ -99,7 +103,7 @@ function StepRow({ swimmer, writer, stepNo, validatedAt, today }: StepRowProps):
       </Touchable>
       {validatedAt && (
         <Touchable
-          aria-label={`${dateLabel}, ${formatDate(validatedAt, 'long')}`}
+          aria-label={`${dateLabel}, ${formatStepDate(validatedAt)}`}
           onPress={() =>
             sheets.open(
               <DatePickerSheet label={dateLabel} value={validatedAt} onChange={changeDate} />,
@@ -108,10 +112,7 @@ function StepRow({ swimmer, writer, stepNo, validatedAt, today }: StepRowProps):
           style={styles.date}
         >
           <Text variant="caption" color="textSecondary" align="right">
-            {formatDate(
-              validatedAt,
-              getSchoolYear(validatedAt) === getSchoolYear(today) ? 'short' : 'medium',
-            )}
+            {formatStepDate(validatedAt)}
           </Text>
         </Touchable>
       )}
@@ -119,25 +120,22 @@ function StepRow({ swimmer, writer, stepNo, validatedAt, today }: StepRowProps):
   );
 }
 
-/** One student's status and ten steps. A tap on a step toggles it; a tap on its date changes it. */
+/** One student's ten steps. A tap on a step toggles it; a tap on its date changes it. */
 export function SwimChecklist(props: SwimChecklistProps): ReactElement {
   const steps = useChildRows('swimStep', props.swimmer.id);
   const today = useToday();
   return (
-    <Column>
-      <StatusCard {...props} steps={steps} />
-      <ListCard>
-        {SWIM_STEP_NUMBERS.map((stepNo) => (
-          <StepRow
-            key={stepNo}
-            {...props}
-            stepNo={stepNo}
-            validatedAt={getStepDate(steps, stepNo)}
-            today={today}
-          />
-        ))}
-      </ListCard>
-    </Column>
+    <ListCard>
+      {SWIM_STEP_NUMBERS.map((stepNo) => (
+        <StepRow
+          key={stepNo}
+          {...props}
+          stepNo={stepNo}
+          validatedAt={getStepDate(steps, stepNo)}
+          today={today}
+        />
+      ))}
+    </ListCard>
   );
 }
 

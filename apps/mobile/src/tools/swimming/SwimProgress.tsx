@@ -18,10 +18,10 @@ interface SwimProgressProps {
   steps: readonly SwimStepRow[];
 }
 
-/** "VALIDATED", or "7 of 10 steps". */
+/** "VALIDATED", or "7/10". */
 export function formatSwimStatus(steps: readonly SwimStepRow[], { t }: Locale): string {
   if (getCertificateDate(steps)) return t('swimming.validatedBadge');
-  return t('swimming.progress', { validated: countValidatedSteps(steps), total: SWIM_STEP_COUNT });
+  return `${countValidatedSteps(steps)}/${SWIM_STEP_COUNT}`;
 }
 
 /** One segment for each step. Decorative: the adjacent text states the count. */
@@ -46,21 +46,39 @@ export function StepIcon({
   stepNo: SwimStepNumber;
   isValidated: boolean;
 }): ReactElement {
-  if (isValidated) return <Icon name="check-circle" size={26} color="success" />;
-  return <Icon name={`numeric-${stepNo}-circle-outline`} size={26} color="textSecondary" />;
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.circle, isValidated && styles.validatedCircle]}>
+      {isValidated ? (
+        <Icon name="check-bold" size={16} color="card" />
+      ) : (
+        <Text variant="small" color="textSecondary" allowFontScaling={false}>
+          {stepNo}
+        </Text>
+      )}
+    </View>
+  );
 }
 
 /** The VALIDATED badge at ten steps, and the count before. */
 export function SwimBadge({ steps }: SwimProgressProps): ReactElement {
-  const { t } = useLocale();
+  const status = formatSwimStatus(steps, useLocale());
   if (getCertificateDate(steps))
-    return <Badge tone="success" icon="check-decagram" label={t('swimming.validatedBadge')} />;
-  return (
-    <Text variant="value" align="right">{`${countValidatedSteps(steps)}/${SWIM_STEP_COUNT}`}</Text>
-  );
+    return <Badge tone="success" icon="check-decagram" label={status} />;
+  return <Text variant="value">{status}</Text>;
 }
 
 const useStyles = createThemedStyles((colors) => ({
   segment: { flex: 1, height: 6, borderRadius: radius.pill, backgroundColor: colors.border },
+  circle: {
+    width: 26,
+    height: 26,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: colors.switchTrack,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  validatedCircle: { backgroundColor: colors.success, borderColor: colors.success },
   validated: { backgroundColor: colors.success },
 }));

@@ -5,8 +5,9 @@ import { UndoButton } from '@/components/UndoButton';
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
 import { ToolScreen } from '../shared';
+import { ScrollArea } from '../shared/marking';
 import { PrintCertificateButton } from './PrintCertificateButton';
-import { SwimChecklist } from './SwimChecklist';
+import { SwimChecklist, SwimStatusCard } from './SwimChecklist';
 import { useSessionSwimWriter, type SwimmingContext } from './useSwimWriter';
 
 interface SwimmerScreenProps {
@@ -25,6 +26,7 @@ export function SwimmerScreen({ context, entry }: SwimmerScreenProps): ReactElem
       context={context}
       title={entry.name}
       hidesExport
+      isScrollable={false}
       actions={
         nextEntry && (
           <IconButton
@@ -41,7 +43,10 @@ export function SwimmerScreen({ context, entry }: SwimmerScreenProps): ReactElem
         </>
       }
     >
-      <SwimChecklist swimmer={swimmer} writer={writer} />
+      <SwimStatusCard swimmer={swimmer} writer={writer} />
+      <ScrollArea>
+        <SwimChecklist swimmer={swimmer} writer={writer} />
+      </ScrollArea>
     </ToolScreen>
   );
 }

@@ -8,7 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useRecorder } from '@/hooks/useRecorder';
 import { useChildRows, useRow } from '@/hooks/useRows';
 import { PrintCertificateButton } from './PrintCertificateButton';
-import { SwimChecklist } from './SwimChecklist';
+import { SwimChecklist, SwimStatusCard } from './SwimChecklist';
 import { formatSwimStatus, StepIcon, SwimBadge } from './SwimProgress';
 import { useSwimWriter } from './useSwimWriter';
 
@@ -33,6 +33,7 @@ function SwimChecklistSheet({ studentId }: { studentId: string }): ReactElement 
         </Row>
       }
     >
+      <SwimStatusCard swimmer={swimmer} writer={writer} />
       <SwimChecklist swimmer={swimmer} writer={writer} />
     </Sheet>
   );

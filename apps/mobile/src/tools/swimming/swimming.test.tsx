@@ -43,14 +43,14 @@ async function changeDate(stepNo: number, date: string) {
 
 test('nine steps give neither the badge nor a certificate', async () => {
   await openSwimming([9]);
-  await pressButton('Adam B., 9 of 10 steps');
+  await pressButton('Adam B., 9/10');
   expect(screen.queryByText('VALIDATED')).toBeNull();
   expect(screen.getByRole('button', { name: 'Print certificate' })).toBeDisabled();
 });
 
 test('the tenth step gives the badge and enables printing', async () => {
   await openSwimming([9]);
-  await pressButton('Adam B., 9 of 10 steps');
+  await pressButton('Adam B., 9/10');
   await pressCheckbox(/^Step 10,/);
   expect(screen.getByText('VALIDATED')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Print certificate' })).toBeEnabled();
@@ -145,5 +145,31 @@ describe('by step', () => {
     await pressButton('Validate this step for everyone present');
     await pressButton('Undo step 1 for everyone');
     expect([getSteps(0), getSteps(2), getPayloads()]).toEqual([[], [], []]);
+  });
+});
+
+describe('in the student folder', () => {
+  async function openFolder(stepCount: number) {
+    const { classId, studentIds, changes } = buildClassFixture({ studentCount: 1 });
+    const app = await renderApp({
+      changes: [...changes, ...buildSwimSteps(studentIds[0]!, stepCount)],
+      url: `/classes/${classId}/students/${studentIds[0]}`,
+    });
+    return { app, classId };
+  }
+
+  test('a step is validated without a session or a Result', async () => {
+    const { app, classId } = await openFolder(9);
+    await pressButton('Swimming certificate, 9/10');
+    await pressCheckbox(/^Step 10,/);
+    expect(getStepDate(app.getClassRows('swimStep', classId), 10)).toBe(today);
+    expect(app.getClassRows('result', classId)).toEqual([]);
+  });
+
+  test('the certificate prints', async () => {
+    const { app } = await openFolder(10);
+    await pressButton('Swimming certificate, VALIDATED');
+    await pressButton('Print certificate');
+    expect(app.services.createdReports).toMatchObject([{ sections: [{ layout: 'certificate' }] }]);
   });
 });

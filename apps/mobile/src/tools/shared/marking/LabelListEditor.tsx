@@ -80,6 +80,7 @@ export function LabelListEditor({
               <ListRow
                 key={item.id}
                 title={item.label}
+                maxTitleLines={4}
                 onPress={() => renameItem(item)}
                 trailing={
                   <Row gap="none">
