@@ -18,12 +18,12 @@ export function LapOverview({ payload }: { payload: LapPayload }): ReactElement 
       <Row align="stretch">
         <MetricCard
           label={t('laps.results.total')}
-          value={formatLapTime(totalS, locale)}
+          value={formatLapTime(totalS, payload, locale)}
           caption={t('laps.metres', { value: locale.formatNumber(distanceM) })}
         />
         <MetricCard
           label={t('laps.results.meanLap')}
-          value={formatLapTime(meanLap.timeS, locale)}
+          value={formatLapTime(meanLap.timeS, payload, locale)}
           caption={formatIntensity(meanLap, locale)}
           color={getLapTone(meanLap)}
         />
@@ -32,7 +32,7 @@ export function LapOverview({ payload }: { payload: LapPayload }): ReactElement 
             label={t('laps.results.onTarget')}
             value={`${onTargetCount}/${laps.length}`}
             caption={t('laps.run.target', {
-              time: formatLapTime(meanLap.comparison.targetS, locale),
+              time: formatLapTime(meanLap.comparison.targetS, payload, locale),
             })}
           />
         )}

@@ -106,7 +106,9 @@ export function LapResults({
                   }
                   title={name}
                   subtitle={formatLapSummary(summary, locale)}
-                  value={summary.meanLap ? formatLapTime(summary.totalS, locale) : undefined}
+                  value={
+                    summary.meanLap ? formatLapTime(summary.totalS, settings, locale) : undefined
+                  }
                   onPress={() => sheets.open(<LapSheet result={result} />)}
                 />
               );

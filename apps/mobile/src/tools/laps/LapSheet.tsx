@@ -21,6 +21,7 @@ import {
   getLapTone,
   getVerdict,
   VERDICT_ICONS,
+  type Pace,
 } from './lapFormat';
 import { LapOverview } from './LapOverview';
 import { useLapCorrections } from './useLapCorrections';
@@ -52,7 +53,13 @@ export function LapSheet({ result }: { result: ResultOf<'lap'> }): ReactElement 
           {t(laps.length > 0 ? 'laps.correction.hint' : 'laps.results.noLaps')}
         </Text>
         {laps.map((lap, index) => (
-          <LapRow key={index} lap={lap} number={index + 1} onPress={() => openLapMenu(index)} />
+          <LapRow
+            key={index}
+            pace={payload}
+            lap={lap}
+            number={index + 1}
+            onPress={() => openLapMenu(index)}
+          />
         ))}
       </Column>
       {openAddLap && (
@@ -69,19 +76,24 @@ export function LapSheet({ result }: { result: ResultOf<'lap'> }): ReactElement 
 }
 
 interface LapRowProps {
+  pace: Pace;
   lap: LapAnalysis;
   number: number;
   onPress: () => void;
 }
 
-function LapRow({ lap, number, onPress }: LapRowProps): ReactElement {
+function LapRow({ pace, lap, number, onPress }: LapRowProps): ReactElement {
   const locale = useLocale();
   const { comparison } = lap;
   const tone = getLapTone(lap);
   return (
     <>
       <Divider />
-      <Touchable aria-label={describeLap(lap, number, locale)} onPress={onPress} style={styles.row}>
+      <Touchable
+        aria-label={describeLap(lap, number, pace, locale)}
+        onPress={onPress}
+        style={styles.row}
+      >
         <Column gap="none" fill>
           <Text variant="strong">{locale.t('laps.lap', { number })}</Text>
           <Text variant="caption" color="textSecondary">
@@ -93,12 +105,12 @@ function LapRow({ lap, number, onPress }: LapRowProps): ReactElement {
           <Row gap="xs" justify="flex-end" style={styles.difference}>
             <Icon name={VERDICT_ICONS[getVerdict(comparison)]} size={12} color={tone} />
             <Text variant="label" color={tone}>
-              {formatDifference(comparison, locale)}
+              {formatDifference(comparison, pace, locale)}
             </Text>
           </Row>
         )}
         <Text variant="value" color={tone} align="right" style={styles.time}>
-          {formatLapTime(lap.timeS, locale)}
+          {formatLapTime(lap.timeS, pace, locale)}
         </Text>
       </Touchable>
     </>

@@ -84,20 +84,26 @@ export function LapTile({ context, instance, entry }: LapTileProps): ReactElemen
         {...tileProps}
         tone={result && 'info'}
         icon={targetS === null ? undefined : 'bullseye-arrow'}
-        caption={targetS === null ? t('laps.noMas') : formatLapTime(targetS, locale)}
+        caption={targetS === null ? t('laps.noMas') : formatLapTime(targetS, payload, locale)}
       />
     );
   }
 
   const lap = analyzeLap(payload, lastLapS);
-  const lapText = describeLap(lap, lapNumber, locale);
+  const lapText = describeLap(lap, lapNumber, payload, locale);
   return (
     <StudentTile
       {...tileProps}
       tone={getLapTone(lap)}
       caption={isFinished ? `${t('laps.run.finished')}, ${lapText}` : lapText}
     >
-      <LapTileContent name={name} lap={lap} lapNumber={lapNumber} isFinished={isFinished} />
+      <LapTileContent
+        name={name}
+        pace={payload}
+        lap={lap}
+        lapNumber={lapNumber}
+        isFinished={isFinished}
+      />
     </StudentTile>
   );
 }

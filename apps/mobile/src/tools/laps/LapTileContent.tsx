@@ -12,6 +12,7 @@ import {
   getLapTone,
   getVerdict,
   VERDICT_ICONS,
+  type Pace,
 } from './lapFormat';
 
 const MAX_FONT_SCALE = 1.15;
@@ -24,6 +25,7 @@ function TileText(props: TextProps): ReactElement {
 
 interface LapTileContentProps {
   name: string;
+  pace: Pace;
   lap: LapAnalysis;
   lapNumber: number;
   isFinished: boolean;
@@ -32,6 +34,7 @@ interface LapTileContentProps {
 /** A student's latest lap. A small tile shortens the lap number; the smallest omits the target. */
 export function LapTileContent({
   name,
+  pace,
   lap,
   lapNumber,
   isFinished,
@@ -45,8 +48,8 @@ export function LapTileContent({
   const hasThreeLines = size.height >= THREE_LINE_TILE_HEIGHT * fontScale;
   const { comparison } = lap;
   const tone = getLapTone(lap);
-  const timeText = formatLapTime(lap.timeS, locale);
-  const differenceText = comparison ? formatDifference(comparison, locale) : t('laps.noMas');
+  const timeText = formatLapTime(lap.timeS, pace, locale);
+  const differenceText = comparison ? formatDifference(comparison, pace, locale) : t('laps.noMas');
 
   return (
     <View style={isLarge ? styles.largeContent : styles.content}>
@@ -62,7 +65,7 @@ export function LapTileContent({
               color="textSecondary"
               style={isLarge ? styles.largeTarget : styles.target}
             >
-              {`\u200A/${formatLapTime(comparison.targetS, locale)}`}
+              {`\u200A/${formatLapTime(comparison.targetS, pace, locale)}`}
             </TileText>
           )}
         </TileText>

@@ -5,7 +5,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
 import type { RosterEntry } from '@/hooks/useRoster';
 import type { SessionContext } from '../types';
-import { formatLapSeconds, type LapsSettings } from './lapFormat';
+import { formatLapSeconds, formatLapTime, type LapsSettings } from './lapFormat';
 import { useRunners } from './latestMas';
 import { buildPaceReport } from './paceReport';
 
@@ -52,10 +52,10 @@ export function PaceTable({ context, settings, participants }: PaceTableProps): 
               trailing={
                 <Column gap="none" align="flex-end">
                   <Text variant="value" color="accent">
-                    {locale.formatDuration(targetS)}
+                    {formatLapTime(targetS, settings, locale)}
                   </Text>
                   <Text variant="caption" color="textSecondary">
-                    {formatLapSeconds(targetS, locale)}
+                    {formatLapSeconds(targetS, settings, locale)}
                   </Text>
                 </Column>
               }

@@ -16,7 +16,7 @@ const lapResult: ResultDefinition<ResultOf<'lap'>> = {
     return {
       title: formatPace(payload, locale),
       detail: formatLapSummary(summary, locale),
-      value: summary.meanLap ? formatLapTime(summary.totalS, locale) : '–',
+      value: summary.meanLap ? formatLapTime(summary.totalS, payload, locale) : '–',
     };
   },
   getNumericValue: ({ payload }) => sumLapTimes(payload.lapTimesS) || null,

@@ -7,8 +7,9 @@ import type { Tone } from '@/theme';
 export type LapsSettings = Schemas['LapsSettings'];
 export type Pace = Pick<LapsSettings, 'lapDistanceM' | 'masPercent'>;
 
-/** Below this duration, a whole second is too coarse against a tolerance of 5%. */
-const TENTHS_BELOW_S = 60;
+/** On a shorter lap, a whole second is too coarse against a tolerance of 5%. */
+const MIN_MIDDLE_DISTANCE_M = 200;
+const MAX_PLAIN_SECONDS = 100;
 
 const TONE_BY_RATING: Record<LapRating, Tone> = {
   onTarget: 'success',
@@ -39,20 +40,30 @@ export function formatPace({ lapDistanceM, masPercent }: Pace, locale: Locale): 
   });
 }
 
-/** "42.5" below a minute, otherwise "1:41". */
-export function formatLapTime(timeS: number, locale: Locale): string {
-  return timeS < TENTHS_BELOW_S ? locale.formatNumber(timeS, 1) : locale.formatDuration(timeS);
+function getFractionDigits({ lapDistanceM }: Pace): number {
+  return lapDistanceM < MIN_MIDDLE_DISTANCE_M ? 1 : 0;
 }
 
-/** "42.5 s" or "101 s" */
-export function formatLapSeconds(timeS: number, locale: Locale): string {
-  const value = locale.formatNumber(timeS, timeS < TENTHS_BELOW_S ? 1 : 0);
-  return locale.t('laps.seconds', { value });
+/** "18.4" on a sprint lap, otherwise "1:41". */
+export function formatLapTime(timeS: number, pace: Pace, locale: Locale): string {
+  const fractionDigits = getFractionDigits(pace);
+  return fractionDigits > 0 && timeS < MAX_PLAIN_SECONDS
+    ? locale.formatNumber(timeS, fractionDigits)
+    : locale.formatDuration(timeS, fractionDigits);
+}
+
+/** "18.4 s" on a sprint lap, otherwise "101 s". */
+export function formatLapSeconds(timeS: number, pace: Pace, locale: Locale): string {
+  return locale.t('laps.seconds', { value: locale.formatNumber(timeS, getFractionDigits(pace)) });
 }
 
 /** "+8 s". Subtracts the rounded times, so that it agrees with the two that are shown beside it. */
-export function formatDifference({ targetS, differenceS }: LapComparison, locale: Locale): string {
-  const fractionDigits = targetS < TENTHS_BELOW_S ? 1 : 0;
+export function formatDifference(
+  { targetS, differenceS }: LapComparison,
+  pace: Pace,
+  locale: Locale,
+): string {
+  const fractionDigits = getFractionDigits(pace);
   const roundTime = (timeS: number): number => Number(timeS.toFixed(fractionDigits));
   const value = locale.formatSigned(
     roundTime(targetS + differenceS) - roundTime(targetS),
@@ -86,19 +97,24 @@ export function formatLapSummary(
 }
 
 /** The screen reader's text of a lap: "Lap 2, 2:03, target 1:55, +8 s, too slow". */
-export function describeLap(lap: LapAnalysis, lapNumber: number, locale: Locale): string {
+export function describeLap(
+  lap: LapAnalysis,
+  lapNumber: number,
+  pace: Pace,
+  locale: Locale,
+): string {
   const { t } = locale;
   const { comparison } = lap;
   const comparisonParts = comparison
     ? [
-        t('laps.run.target', { time: formatLapTime(comparison.targetS, locale) }),
-        formatDifference(comparison, locale),
+        t('laps.run.target', { time: formatLapTime(comparison.targetS, pace, locale) }),
+        formatDifference(comparison, pace, locale),
         t(`laps.run.${getVerdict(comparison)}`),
       ]
     : [t('laps.noMas')];
   return [
     t('laps.lap', { number: lapNumber }),
-    formatLapTime(lap.timeS, locale),
+    formatLapTime(lap.timeS, pace, locale),
     ...comparisonParts,
   ].join(', ');
 }

@@ -4,7 +4,7 @@ import type { ExportableReport } from '@/hooks/useReportExport';
 import type { Locale } from '@/locales';
 import { buildTableReport, indexResultsByStudent } from '../shared';
 import type { InstanceOf, ReportSource } from '../types';
-import { formatDifference, formatLapTime, formatPace } from './lapFormat';
+import { formatDifference, formatLapTime, formatPace, type Pace } from './lapFormat';
 
 const LAPS_PER_TABLE = 6;
 
@@ -13,10 +13,14 @@ interface NamedResult {
   result: ResultOf<'lap'>;
 }
 
-function buildSummaryTable(entries: readonly NamedResult[], locale: Locale): ReportTable {
+function buildSummaryTable(
+  entries: readonly NamedResult[],
+  pace: Pace,
+  locale: Locale,
+): ReportTable {
   const { t } = locale;
   const formatTime = (timeS: number | null | undefined): ReportCell =>
-    timeS == null ? null : formatLapTime(timeS, locale);
+    timeS == null ? null : formatLapTime(timeS, pace, locale);
   return {
     type: 'table',
     columns: [
@@ -52,7 +56,11 @@ function countMaxLaps(entries: readonly NamedResult[]): number {
 }
 
 /** Each lap with its difference, in as many tables as the page width requires. */
-function buildLapTables(entries: readonly NamedResult[], locale: Locale): ReportTable[] {
+function buildLapTables(
+  entries: readonly NamedResult[],
+  pace: Pace,
+  locale: Locale,
+): ReportTable[] {
   const maxLapCount = countMaxLaps(entries);
   const summaries = entries.map(({ name, result }) => ({ name, ...summarizeLaps(result.payload) }));
   return Array.from({ length: Math.ceil(maxLapCount / LAPS_PER_TABLE) }, (_, tableIndex) => {
@@ -74,9 +82,9 @@ function buildLapTables(entries: readonly NamedResult[], locale: Locale): Report
           ...lapIndexes.map((index) => {
             const lap = laps[index];
             if (!lap) return null;
-            const timeText = formatLapTime(lap.timeS, locale);
+            const timeText = formatLapTime(lap.timeS, pace, locale);
             return lap.comparison
-              ? `${timeText} (${formatDifference(lap.comparison, locale)})`
+              ? `${timeText} (${formatDifference(lap.comparison, pace, locale)})`
               : timeText;
           }),
         ]),
@@ -119,16 +127,17 @@ function buildCsvTable(entries: readonly NamedResult[], locale: Locale): ReportT
 
 export function buildLapsReport(source: ReportSource<InstanceOf<'laps'>>): ExportableReport {
   const { locale } = source;
+  const { settings } = source.instance;
   const resultByStudentId = indexResultsByStudent(source.results, 'lap');
   const entries = source.roster.flatMap(({ student, name }) => {
     const result = resultByStudentId.get(student.id);
     return result ? [{ name, result }] : [];
   });
-  const lapTables = buildLapTables(entries, locale);
+  const lapTables = buildLapTables(entries, settings, locale);
   const report = buildTableReport(
     source,
-    `${locale.t('laps.title')} · ${formatPace(source.instance.settings, locale)}`,
-    buildSummaryTable(entries, locale),
+    `${locale.t('laps.title')} · ${formatPace(settings, locale)}`,
+    buildSummaryTable(entries, settings, locale),
     lapTables.length > 0
       ? [{ type: 'heading', text: locale.t('laps.results.lapsHeading') }, ...lapTables]
       : [],

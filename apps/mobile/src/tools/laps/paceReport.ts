@@ -24,7 +24,7 @@ export function buildPaceReport(
   const buildTimeColumn = (label: string): ReportColumn => ({ label, align: 'right' });
   const formatTarget = (masKmh: number | null, masPercent: number, lapCount = 1): ReportCell => {
     const targetS = findLapTargetS({ ...settings, masKmh, masPercent });
-    return targetS === null ? null : formatLapTime(targetS * lapCount, locale);
+    return targetS === null ? null : formatLapTime(targetS * lapCount, settings, locale);
   };
 
   const comparisonTable: ReportTable = {

@@ -65,12 +65,14 @@ export function useLapCorrections(result: ResultOf<'lap'>, studentName: string):
     const mergedS = removeLap(lapTimesS, lapIndex)[lapIndex];
     const splitItem: MenuItem = {
       label: t('laps.correction.split'),
-      description: t('laps.correction.splitHint', { time: formatLapTime(timeS / 2, locale) }),
+      description: t('laps.correction.splitHint', {
+        time: formatLapTime(timeS / 2, result.payload, locale),
+      }),
       icon: 'call-split',
       onPress: () => saveLaps(splitLap(lapTimesS, lapIndex)),
     };
     sheets.openMenu({
-      title: `${t('laps.lap', { number: lapIndex + 1 })} · ${formatLapTime(timeS, locale)}`,
+      title: `${t('laps.lap', { number: lapIndex + 1 })} · ${formatLapTime(timeS, result.payload, locale)}`,
       items: [
         ...(isBelowLapLimit && timeS >= 2 * MIN_LAP_S ? [splitItem] : []),
         {
@@ -78,7 +80,9 @@ export function useLapCorrections(result: ResultOf<'lap'>, studentName: string):
           description:
             mergedS === undefined
               ? t('laps.correction.removeHint')
-              : t('laps.correction.mergeHint', { time: formatLapTime(mergedS, locale) }),
+              : t('laps.correction.mergeHint', {
+                  time: formatLapTime(mergedS, result.payload, locale),
+                }),
           icon: 'call-merge',
           onPress: () => saveLaps(removeLap(lapTimesS, lapIndex)),
         },
