@@ -9,6 +9,7 @@ export {
   selectClassRows,
   selectDeletedChildRows,
   selectInstanceResults,
+  selectIsRowDeleted,
   selectRootRows,
   selectRow,
   selectSessionResults,

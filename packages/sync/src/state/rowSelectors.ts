@@ -23,6 +23,11 @@ export function selectRow<T extends TableName>(
   return !row || row.deleted || isConflictCopy({ table, row } as TableRow) ? undefined : row;
 }
 
+/** Tells a deleted row from one that never existed, which `selectRow` does not. */
+export function selectIsRowDeleted(state: SyncRootState, table: TableName, id: string): boolean {
+  return getCachedRow(state.sync.cache, table, id)?.deleted ?? false;
+}
+
 export function selectRootRows<T extends RootTableName>(state: SyncRootState, table: T): Row<T>[] {
   return getCachedList<T>(state.sync.cache, LIST_KEYS.live(table, ROOT_PARTITION));
 }

@@ -66,6 +66,6 @@ export function useScoreWriter(
     },
     addMember: (team, undoLabel) =>
       writer.record(undoLabel, [...buildTeamChanges([team]), ...buildMissingResultChanges([team])]),
-    refreshResults: () => writer.write(buildMissingResultChanges(instanceTeams)),
+    refreshResults: () => writer.writeUnlessDeleted(buildMissingResultChanges(instanceTeams)),
   };
 }

@@ -6,7 +6,7 @@ import {
   type ResultOf,
   type ResultTool,
 } from '@chalkline/domain';
-import { selectRow, type RowChange } from '@chalkline/sync';
+import { selectIsRowDeleted, selectRow, type RowChange } from '@chalkline/sync';
 import { useRecorder, type Recorder } from '@/hooks/useRecorder';
 import { useRuntime } from '@/hooks/useRuntime';
 import type { ToolContext } from '../types';
@@ -22,6 +22,8 @@ export interface ToolWriter<Instance extends ToolInstanceRow> {
   record: Recorder;
   /** Writes without an undo entry. */
   write: (changes: RowChange[]) => void;
+  /** Like `write`, for changes that no tap asked for: a row that the teacher deleted stays deleted. */
+  writeUnlessDeleted: (changes: RowChange[]) => void;
   buildInstanceChange: (fields: InstanceFields<Instance>) => RowChange;
   /** Creates or replaces the student's Result of this instance. */
   buildResultChange: <Tool extends ResultTool>(
@@ -51,6 +53,10 @@ export function useToolWriter<Instance extends ToolInstanceRow>({
   const writer: ToolWriter<Instance> = {
     record,
     write: (changes) => syncEngine.writeRows(changes),
+    writeUnlessDeleted: (changes) =>
+      syncEngine.writeRows(
+        changes.filter(({ table, row }) => !selectIsRowDeleted(store.getState(), table, row.id)),
+      ),
     buildInstanceChange: (fields) => {
       const stored = selectRow(store.getState(), 'toolInstance', instanceId);
       const row = {

@@ -55,7 +55,8 @@ export function useTournamentWriter(
         ...buildResultChanges(next, getResults(), writer),
       ]);
     },
-    refreshResults: () => writer.write(buildResultChanges(getState(), getResults(), writer)),
+    refreshResults: () =>
+      writer.writeUnlessDeleted(buildResultChanges(getState(), getResults(), writer)),
     deleteTournament() {
       const { pools, teams } = getState();
       const ownTeams = teams.filter((team) => team.toolInstanceId === instance.id);
