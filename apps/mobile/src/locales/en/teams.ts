@@ -14,7 +14,7 @@ export const teams = {
   optionsHint: 'They apply the next time you shuffle or even out.',
   balanceSexes: 'Spread girls and boys',
   keepApart: 'Keep apart',
-  keepApartHint: 'Tap two students who should not share a team. The class remembers it.',
+  keepApartHint: 'Tap two students who should not share a team. It holds for every session.',
   pairCount_zero: 'No pairs',
   pairCount_one: '{{count}} pair',
   pairCount_other: '{{count}} pairs',

@@ -34,7 +34,7 @@ export const tournament = {
   waitingFor: 'Waiting for {{name}}',
   startMatch: 'Start {{match}}',
   playNow: 'Score it live',
-  typeScore: 'Type the score of {{match}}',
+  typeScore: 'Type the score',
   finalScore: 'Final score',
   missingScore: 'Type a score for both sides.',
   addPoint: 'One more for {{name}}',

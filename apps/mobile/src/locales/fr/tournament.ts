@@ -39,7 +39,7 @@ export const tournament: typeof en.tournament = {
   waitingFor: 'En attente de {{name}}',
   startMatch: 'Lancer {{match}}',
   playNow: 'Compter en direct',
-  typeScore: 'Saisir le score de {{match}}',
+  typeScore: 'Saisir le score',
   finalScore: 'Score final',
   missingScore: 'Saisissez le score des deux adversaires.',
   addPoint: 'Un point de plus pour {{name}}',

@@ -5,8 +5,8 @@ import { Avatar, Card, Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { spacing } from '@/theme';
 
-/** The width of a character of bold Inter relative to the font size, with a margin for wide ones. */
-const CHARACTER_WIDTH_RATIO = 0.64;
+/** The width of a character of semibold Inter relative to the font size, with a margin for wide ones. */
+const CHARACTER_WIDTH_RATIO = 0.6;
 const CARD_HEIGHT_RATIO = 0.36;
 const LINE_HEIGHT_RATIO = 1.15;
 
@@ -56,7 +56,7 @@ export function DrawnName({ name, isFinal }: DrawnNameProps): ReactElement {
         <Text
           role="heading"
           aria-label={name}
-          variant="display"
+          variant="largeTitle"
           color={isFinal ? 'text' : 'textSecondary'}
           align="center"
           allowFontScaling={false}

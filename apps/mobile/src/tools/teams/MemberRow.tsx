@@ -70,7 +70,7 @@ export function MemberRow({ entry, isSelected, drag, onPress }: MemberRowProps):
           <Touchable
             role="checkbox"
             aria-checked={isSelected}
-            onPress={() => onPress()}
+            onPress={onPress}
             style={styles.name}
           >
             <Text variant="strong" numberOfLines={2} style={styles.nameText}>

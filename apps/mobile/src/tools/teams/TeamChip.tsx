@@ -18,8 +18,8 @@ export function TeamChip({ team, isHighlighted, ...props }: TeamChipProps): Reac
       {...props}
       style={[styles.chip, isHighlighted && styles.highlighted]}
     >
-      <BibIcon team={team} />
-      <Text variant="strong" numberOfLines={1} style={styles.name}>
+      <BibIcon team={team} size={16} />
+      <Text variant="label" numberOfLines={1} style={styles.name}>
         {team.name}
       </Text>
     </Touchable>
@@ -29,7 +29,9 @@ export function TeamChip({ team, isHighlighted, ...props }: TeamChipProps): Reac
 const useStyles = createThemedStyles((colors) => ({
   chip: {
     minHeight: sizes.target,
-    paddingHorizontal: 10,
+    paddingHorizontal: 6,
+    minWidth: 74,
+    justifyContent: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -25,7 +25,7 @@ export function TeamTray({
 }: TeamTrayProps): ReactElement {
   const { t } = useLocale();
   return (
-    <Column fill gap="xs">
+    <Column fill gap="sm">
       <Row>
         <Column fill>
           <Text aria-live="polite" variant="label">
@@ -36,7 +36,7 @@ export function TeamTray({
           <IconButton icon="close" variant="plain" label={t('common.cancel')} onPress={onCancel} />
         )}
       </Row>
-      <Row wrap>
+      <Row wrap gap="xs">
         {teams.map((team) => (
           <View key={team.id} ref={drag.registerTarget(team.id, 'tray')} collapsable={false}>
             <TeamChip

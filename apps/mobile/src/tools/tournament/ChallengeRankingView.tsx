@@ -89,13 +89,16 @@ export function ChallengeRankingView({
         />
       );
     }
+    const record = standing.playedCount > 0 ? t('tournament.record', { ...standing }) : undefined;
     return (
       <ListRow
         key={teamId}
         leading={leading}
         title={team.name}
-        subtitle={standing.playedCount > 0 ? t('tournament.record', { ...standing }) : undefined}
-        accessibilityLabel={`${locale.formatRank(standing.rank)}, ${team.name}`}
+        subtitle={record}
+        accessibilityLabel={[locale.formatRank(standing.rank), team.name, record]
+          .filter(Boolean)
+          .join(', ')}
         trailing={
           liveMatch ? (
             <Badge

@@ -47,7 +47,7 @@ export function LiveMatchCard({ tournament, match, actions }: MatchProps): React
     const scoreButton = (
       <Touchable
         aria-label={`${name}, ${score}`}
-        accessibilityHint={t('tournament.typeScore', { match: matchName })}
+        accessibilityHint={t('tournament.typeScore')}
         onPress={() => actions.openScoreSheet(match)}
         style={[styles.score, isCompact && styles.compactScore]}
       >

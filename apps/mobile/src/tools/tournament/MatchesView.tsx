@@ -18,7 +18,6 @@ import { TeamLabel } from '../shared';
 import type { MatchProps } from './LiveMatchCard';
 import {
   formatCourtName,
-  formatMatchName,
   formatMatchScore,
   formatPoolName,
   getMatchTeams,
@@ -40,9 +39,7 @@ function MatchRow({ tournament, match, actions }: MatchProps): ReactElement {
   const caption = captions[match.status];
   return (
     <Touchable
-      aria-label={[formatMatchName(tournament, match, locale), score, caption]
-        .filter(Boolean)
-        .join(', ')}
+      aria-label={[home.name, score, caption, away.name].filter(Boolean).join(', ')}
       disabled={unavailableLabel !== undefined}
       onPress={() => actions.openScoreSheet(match)}
       style={[styles.match, unavailableLabel !== undefined && styles.unavailable]}

@@ -34,7 +34,9 @@ export function NextMatchCard({ tournament, match, actions }: MatchProps): React
   return (
     <Card style={styles.card}>
       <Touchable
-        aria-label={`${location}, ${t('tournament.typeScore', { match: matchName })}`}
+        aria-label={[location, matchName, caption, t('tournament.typeScore')]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => actions.openScoreSheet(match)}
         style={styles.match}
       >

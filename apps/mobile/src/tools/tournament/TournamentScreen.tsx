@@ -70,7 +70,7 @@ function TournamentBoard({ context, instance }: TournamentBoardProps): ReactElem
       footer={
         <>
           <UndoButton scopeId={instance.id} />
-          <Button fill variant="secondary" icon="check" label={t('common.done')} onPress={leave} />
+          <Button variant="secondary" icon="check" label={t('common.done')} onPress={leave} />
         </>
       }
     >

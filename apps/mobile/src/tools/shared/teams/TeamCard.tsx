@@ -71,7 +71,7 @@ export function TeamCard({
       style={[styles.card, isHighlighted && getTint(theme, color), { borderTopColor: color }]}
     >
       {action ? (
-        <Touchable aria-label={`${action.label}, ${countLabel}`} onPress={() => action.onPress()}>
+        <Touchable aria-label={`${action.label}, ${countLabel}`} onPress={action.onPress}>
           {header}
         </Touchable>
       ) : (
