@@ -24,7 +24,7 @@ test('laps sync to a second device', async ({ openDevice }) => {
   const secondDevice = await openDevice(account);
   await secondDevice.openClass();
   await secondDevice.tap(/^Back to Laps/);
-  await expect(secondDevice.getControl(/^Adam B., Lap 2/)).toBeVisible();
+  await expect(secondDevice.getControl(/^Adam B.*Lap 2/)).toBeVisible();
 });
 
 test('32 students fit the screen while the clock runs', async ({ openDevice }) => {

@@ -17,7 +17,7 @@ test("a team's controls, punches and Results sync to a second device", async ({ 
   const secondDevice = await openDevice(account);
   await secondDevice.openClass();
   await secondDevice.tap('Orienteering');
-  await expect(secondDevice.getControl('Red, Back, 2/4')).toBeVisible();
+  await expect(secondDevice.getControl('Red, 2/4, Back')).toBeVisible();
   const { changes } = await api.pull(account.token, {});
   expect(changes.filter(({ table }) => table === 'punch')).toHaveLength(4);
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useLocale } from '@/hooks/useLocale';
 import { RankBadge } from './RankBadge';
 import { ListRow, Row } from './ui';
 
@@ -22,6 +23,7 @@ export function RankingRow({
   value,
   onPress,
 }: RankingRowProps): ReactElement {
+  const rankText = useLocale().formatRank(rank);
   const leading = (
     <Row>
       <Row justify="center" style={styles.rank}>
@@ -31,7 +33,14 @@ export function RankingRow({
     </Row>
   );
   return (
-    <ListRow leading={leading} title={name} subtitle={detail} value={value} onPress={onPress} />
+    <ListRow
+      leading={leading}
+      title={name}
+      subtitle={detail}
+      value={value}
+      accessibilityLabel={[rankText, name, detail, value].filter(Boolean).join(', ')}
+      onPress={onPress}
+    />
   );
 }
 

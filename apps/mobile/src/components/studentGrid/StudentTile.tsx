@@ -87,7 +87,7 @@ export function StudentTile({
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
       aria-checked={isChecked}
-      aria-label={[name, isAvailable && accessibilityDetail, shownCaption]
+      aria-label={[name, shownCaption, isAvailable && accessibilityDetail]
         .filter(Boolean)
         .join(', ')}
       disabled={!isAvailable}

@@ -62,7 +62,7 @@ export const orienteering = {
   },
   courses: {
     title: 'Courses',
-    hint: 'To send runners out again on another',
+    hint: 'Add one to send runners out again',
     allControls: 'Every control',
     clear: 'Clear',
     add: 'Add a course',
@@ -94,7 +94,7 @@ export const orienteering = {
     finishTitle: 'Finish orienteering?',
     finishMessage: 'The clock stops. You can still tick cards and correct times.',
     finishUnfinished:
-      'Still out: {{names}}. They will be marked as not back, and no alarm will sound.',
+      'Still out: {{names}}\nThey will be marked as not back, and no alarm will sound.',
     keepRunning: 'Keep going',
   },
   card: {
@@ -102,6 +102,7 @@ export const orienteering = {
     runNumber: '{{number}} · Course {{name}}',
     punchHint: 'Tap a control as it is punched.',
     tickHint: 'Tick the controls that are on the card.',
+    counted: 'Counted',
     otherControls: 'Not on this course',
     finish: 'Finish now',
     tickAll: 'Tick all',

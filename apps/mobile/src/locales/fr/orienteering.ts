@@ -98,7 +98,7 @@ export const orienteering: typeof en.orienteering = {
     finishMessage:
       'Le chrono s’arrête. Vous pourrez encore cocher les cartons et corriger les temps.',
     finishUnfinished:
-      'Encore en course : {{names}}. Ils seront notés « pas rentré » et aucune alarme ne sonnera.',
+      'Encore en course : {{names}}\nIls seront notés « pas rentré » et aucune alarme ne sonnera.',
     keepRunning: 'Continuer la course',
   },
   card: {
@@ -106,6 +106,7 @@ export const orienteering: typeof en.orienteering = {
     runNumber: '{{number}} · Parcours {{name}}',
     punchHint: 'Touchez une balise quand elle est poinçonnée.',
     tickHint: 'Cochez les balises poinçonnées sur le carton.',
+    counted: 'Comptée',
     otherControls: 'Hors de ce parcours',
     finish: 'Arrivée',
     tickAll: 'Tout cocher',

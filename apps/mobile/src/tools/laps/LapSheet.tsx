@@ -13,7 +13,6 @@ import { useRow } from '@/hooks/useRows';
 import { sizes, spacing } from '@/theme';
 import { DeviationBand } from './DeviationBand';
 import {
-  describeLap,
   formatDifference,
   formatIntensity,
   formatLapTime,
@@ -86,18 +85,24 @@ function LapRow({ pace, lap, number, onPress }: LapRowProps): ReactElement {
   const locale = useLocale();
   const { comparison } = lap;
   const tone = getLapTone(lap);
+  const title = locale.t('laps.lap', { number });
+  const intensityText = formatIntensity(lap, locale);
+  const differenceText = comparison && formatDifference(comparison, pace, locale);
+  const timeText = formatLapTime(lap.timeS, pace, locale);
+  const verdictText = comparison && locale.t(`laps.run.${getVerdict(comparison)}`);
+  const labelParts = [title, intensityText, differenceText, timeText, verdictText];
   return (
     <>
       <Divider />
       <Touchable
-        aria-label={describeLap(lap, number, pace, locale)}
+        aria-label={labelParts.filter(Boolean).join(', ')}
         onPress={onPress}
         style={styles.row}
       >
         <Column gap="none" fill>
-          <Text variant="strong">{locale.t('laps.lap', { number })}</Text>
+          <Text variant="strong">{title}</Text>
           <Text variant="caption" color="textSecondary">
-            {formatIntensity(lap, locale)}
+            {intensityText}
           </Text>
         </Column>
         {comparison && <DeviationBand deviation={comparison.deviation} />}
@@ -105,12 +110,12 @@ function LapRow({ pace, lap, number, onPress }: LapRowProps): ReactElement {
           <Row gap="xs" justify="flex-end" style={styles.difference}>
             <Icon name={VERDICT_ICONS[getVerdict(comparison)]} size={12} color={tone} />
             <Text variant="label" color={tone}>
-              {formatDifference(comparison, pace, locale)}
+              {differenceText}
             </Text>
           </Row>
         )}
         <Text variant="value" color={tone} align="right" style={styles.time}>
-          {formatLapTime(lap.timeS, pace, locale)}
+          {timeText}
         </Text>
       </Touchable>
     </>

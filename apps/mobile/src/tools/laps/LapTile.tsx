@@ -1,5 +1,4 @@
 import {
-  analyzeLap,
   appendLap,
   findLapTargetS,
   getElapsedS,
@@ -17,9 +16,9 @@ import type { RosterEntry } from '@/hooks/useRoster';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useStudentResult, useToolWriter } from '../shared';
 import type { InstanceOf, ToolContext } from '../types';
-import { describeLap, formatLapTime, getLapTone } from './lapFormat';
+import { formatLapTime } from './lapFormat';
 import { LapSheet } from './LapSheet';
-import { LapTileContent } from './LapTileContent';
+import { LatestLapTile } from './LatestLapTile';
 import { selectLatestMas } from './latestMas';
 
 interface LapTileProps {
@@ -47,9 +46,8 @@ export function LapTile({ context, instance, entry }: LapTileProps): ReactElemen
     masKmh: latestMasKmh,
     lapTimesS: [],
   };
-  const lapNumber = payload.lapTimesS.length;
   const isWaiting = settings.startMode === 'staggered' && !result;
-  const isFinished = lapNumber >= (settings.lapCount ?? MAX_LAP_COUNT);
+  const isFinished = payload.lapTimesS.length >= (settings.lapCount ?? MAX_LAP_COUNT);
   const openLaps = result && ((): void => sheets.open(<LapSheet result={result} />));
 
   const recordTap = (): void => {
@@ -89,21 +87,5 @@ export function LapTile({ context, instance, entry }: LapTileProps): ReactElemen
     );
   }
 
-  const lap = analyzeLap(payload, lastLapS);
-  const lapText = describeLap(lap, lapNumber, payload, locale);
-  return (
-    <StudentTile
-      {...tileProps}
-      tone={getLapTone(lap)}
-      caption={isFinished ? `${t('laps.run.finished')}, ${lapText}` : lapText}
-    >
-      <LapTileContent
-        name={name}
-        pace={payload}
-        lap={lap}
-        lapNumber={lapNumber}
-        isFinished={isFinished}
-      />
-    </StudentTile>
-  );
+  return <LatestLapTile {...tileProps} payload={payload} lapS={lastLapS} isFinished={isFinished} />;
 }

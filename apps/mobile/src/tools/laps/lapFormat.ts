@@ -95,26 +95,3 @@ export function formatLapSummary(
   }
   return parts.join(' · ');
 }
-
-/** The screen reader's text of a lap: "Lap 2, 2:03, target 1:55, +8 s, too slow". */
-export function describeLap(
-  lap: LapAnalysis,
-  lapNumber: number,
-  pace: Pace,
-  locale: Locale,
-): string {
-  const { t } = locale;
-  const { comparison } = lap;
-  const comparisonParts = comparison
-    ? [
-        t('laps.run.target', { time: formatLapTime(comparison.targetS, pace, locale) }),
-        formatDifference(comparison, pace, locale),
-        t(`laps.run.${getVerdict(comparison)}`),
-      ]
-    : [t('laps.noMas')];
-  return [
-    t('laps.lap', { number: lapNumber }),
-    formatLapTime(lap.timeS, pace, locale),
-    ...comparisonParts,
-  ].join(', ');
-}

@@ -71,7 +71,7 @@ export function CoursesSection({ setup, onChange }: SetupSectionProps): ReactEle
         {courses.map((course) => (
           <ListRow
             key={course.name}
-            leading={<Avatar initials={course.name} tone="accent" />}
+            leading={<Avatar icon="map-marker-path" tone="accent" />}
             title={t('orienteering.course', { name: course.name })}
             subtitle={
               settings.courses?.length

@@ -4,6 +4,7 @@ import { RankingRow } from '@/components/RankingRow';
 import { useSheets } from '@/components/sheets';
 import { EmptyState, ListCard } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
+import { BibIcon, useInstanceTeams } from '../shared';
 import type { ToolContext } from '../types';
 import { formatOutcome, formatScore } from './orienteeringFormat';
 import { RunSheet } from './RunSheet';
@@ -13,6 +14,11 @@ export function OrienteeringRanking({ context }: { context: ToolContext }): Reac
   const locale = useLocale();
   const { t } = locale;
   const sheets = useSheets();
+  const teams = useInstanceTeams(context);
+  const renderBib = (participantId: string): ReactElement | undefined => {
+    const team = teams.find(({ id }) => id === participantId);
+    return team && <BibIcon team={team} />;
+  };
   const ranking = rankOrienteering(useStartedParticipants(context));
   if (ranking.length === 0) {
     return (
@@ -30,6 +36,7 @@ export function OrienteeringRanking({ context }: { context: ToolContext }): Reac
           key={item.id}
           rank={rank}
           name={item.name}
+          icon={renderBib(item.id)}
           detail={formatOutcome(item.summary, locale)}
           value={formatScore(item.payload, locale)}
           onPress={() => sheets.open(<RunSheet result={item.result} />)}

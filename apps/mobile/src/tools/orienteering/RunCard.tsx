@@ -7,7 +7,7 @@ import {
   type ControlEvaluation,
   type ControlStatus,
   type CourseControl,
-  type OrienteeringMode,
+  type OrienteeringPayload,
   type OrienteeringRun,
 } from '@chalkline/domain';
 import type { ReactElement } from 'react';
@@ -25,19 +25,25 @@ const APPEARANCE_BY_STATUS: Record<ControlStatus, { tone?: Tone; icon?: IconName
   wrong: { tone: 'danger', icon: 'close-thick' },
   outOfOrder: { tone: 'warning', icon: 'swap-horizontal-bold' },
 };
+const COUNTED_APPEARANCE = { tone: 'neutral', icon: 'check' } as const;
 
 interface RunCardProps {
   run: OrienteeringRun;
-  mode: OrienteeringMode;
+  payload: OrienteeringPayload;
   editor: RunEditor;
 }
 
 /** The controls of one run. A tap is a timed punch during the run, and a tick after it. */
-export function RunCard({ run, mode, editor }: RunCardProps): ReactElement {
+export function RunCard({ run, payload, editor }: RunCardProps): ReactElement {
   const { t, formatDuration } = useLocale();
   const sheets = useSheets();
   const isTimed = editor.activeTimer !== null && run.finishOffsetS === null;
+  const { mode } = payload;
   const evaluations = evaluateRun(run, mode);
+  const countedControlIds = payload.runs
+    .filter(({ id }) => id !== run.id)
+    .flatMap((otherRun) => evaluateRun(otherRun, mode))
+    .flatMap(({ control, status }) => (status === 'found' ? [control.id] : []));
   const courseEvaluations = evaluations.filter(({ status }) => status !== 'wrong');
   const otherEvaluations = editor.controls
     .filter((control) => !run.controls.some(({ id }) => id === control.id))
@@ -91,14 +97,19 @@ export function RunCard({ run, mode, editor }: RunCardProps): ReactElement {
 
   const renderTile = (evaluation: ControlEvaluation): ReactElement => {
     const { control, status } = evaluation;
+    const isPunched = hasPunch(run, control.id);
+    // A set course requires each of its controls, even one that another run has scored.
+    const isCounted = mode !== 'setCourse' && !isPunched && countedControlIds.includes(control.id);
+    const caption = isCounted ? t('orienteering.card.counted') : getCaption(evaluation);
+    const title = t('orienteering.control', { code: control.code });
     return (
       <ControlTile
-        {...APPEARANCE_BY_STATUS[status]}
+        {...(isCounted ? COUNTED_APPEARANCE : APPEARANCE_BY_STATUS[status])}
         key={control.id}
         code={control.code}
-        caption={getCaption(evaluation)}
-        label={`${t('orienteering.control', { code: control.code })}, ${t(`orienteering.statuses.${status}`)}`}
-        isChecked={hasPunch(run, control.id)}
+        caption={caption}
+        label={caption ? `${title}, ${caption}` : title}
+        isChecked={isPunched}
         onPress={() => handlePress(evaluation)}
       />
     );

@@ -58,7 +58,7 @@ export function RunSheet({ result }: { result: OrienteeringResult }): ReactEleme
         />
       )}
       <RunHeader payload={payload} run={run} editor={editor} />
-      <RunCard run={run} mode={payload.mode} editor={editor} />
+      <RunCard run={run} payload={payload} editor={editor} />
     </Sheet>
   );
 }

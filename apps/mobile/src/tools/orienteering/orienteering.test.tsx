@@ -158,7 +158,7 @@ describe('punches', () => {
     await pressButton('Tick all');
     await pressButton('Done');
     await pressRadio('Ranking');
-    expect(screen.getByRole('button', { name: 'Alice R., 2:05, 3/3' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: '1st, Alice R., 2:05, 3/3' })).toBeOnTheScreen();
   });
 
   test('a control on two courses scores once', async () => {
@@ -174,7 +174,18 @@ describe('punches', () => {
     await pressButton(/^Adam/);
     await tapControls(31, 32);
     await pressButton('Close');
-    expect(screen.getByRole('button', { name: 'Adam B., Out, 20 pts' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Adam B., 20 pts, Out' })).toBeOnTheScreen();
+  });
+
+  test('a control found on an earlier run says so', async () => {
+    await openOrienteering();
+    await start();
+    await pressButton(/^Adam/);
+    await tapControls(31);
+    await pressButton('Finish now');
+    await pressButton('Send out again');
+    await pressButton(/^Adam/);
+    expect(screen.getByRole('checkbox', { name: 'Control 31, Counted' })).toBeOnTheScreen();
   });
 
   test("changing a control's points updates the recorded scores", async () => {
@@ -190,7 +201,7 @@ describe('punches', () => {
     await typeOnKeypad('50');
     await pressButton('Save');
     await pressButton('Done');
-    expect(screen.getByRole('button', { name: 'Adam B., Out, 50 pts' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Adam B., 50 pts, Out' })).toBeOnTheScreen();
   });
 
   test('deleting the only run deletes the Result and its punches', async () => {
