@@ -97,10 +97,11 @@ test('a session’s timer and a preset reach a second device', async ({ openDevi
   await device.tap('Start');
 
   const secondDevice = await openDevice(account);
-  await secondDevice.openTab('Timer');
-  await expect(secondDevice.getControl('0:30 / 0:15 × 8', 'radio')).toBeVisible();
   await secondDevice.tap(/^Back to Timer, 5e B/);
   await expect(secondDevice.getControl('Play here')).toBeVisible();
+  await secondDevice.tap('Back');
+  await secondDevice.openTab('Timer');
+  await expect(secondDevice.getControl('0:30 / 0:15 × 8', 'radio')).toBeVisible();
 });
 
 test('the bar leads from a class back to the Timer tab', async ({ openDevice }) => {

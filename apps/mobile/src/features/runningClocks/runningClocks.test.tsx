@@ -13,6 +13,16 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signedOut } from '@/state/authSlice';
 
+let mockWakeLockCount = 0;
+jest.mock('expo-keep-awake', () => ({
+  useKeepAwake: function useKeepAwake() {
+    require('react').useEffect(() => {
+      mockWakeLockCount += 1;
+      return () => void (mockWakeLockCount -= 1);
+    }, []);
+  },
+}));
+
 const getPlayingTracks = (app: RenderedApp) =>
   app.services.audio.tracks.filter((track) => track.isPlaying());
 
@@ -57,6 +67,18 @@ test('the track goes on when the screen is left', async () => {
   await pressButton('Back');
   await advanceTime(1_000);
   expect(getPlayingTracks(app)).toEqual([app.services.audio.tracks[0]]);
+});
+
+test('a running clock keeps the screen awake on another screen', async () => {
+  await startSpeedTest();
+  await pressButton('Back');
+  expect(mockWakeLockCount).toBe(1);
+});
+
+test('a paused clock lets the screen sleep', async () => {
+  await startSpeedTest();
+  await pressButton('Pause');
+  expect(mockWakeLockCount).toBe(0);
 });
 
 test('the bar leads back to the clock', async () => {

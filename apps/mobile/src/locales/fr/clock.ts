@@ -5,7 +5,7 @@ export const clock: typeof en.clock = {
   paused: 'En pause',
   noSound: 'Pas de son',
   returnTo: 'Revenir à {{name}}',
-  muted: 'Le son est coupé. Les bips risquent d’être muets.',
+  muted: 'Le son est coupé. Les bips risquent d’être inaudibles.',
   interrupted: 'Les bips sont interrompus. Le chrono continue et ils le rattraperont.',
   remote: 'Les bips sonnent sur l’appareil qui a lancé ce chrono.',
   playHere: 'Sonner ici',

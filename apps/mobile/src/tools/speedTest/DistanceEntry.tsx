@@ -87,8 +87,8 @@ export function DistanceEntry({
       .filter(({ total, laps }) => total === null && laps > 0)
       .map((run) => ({ ...run, distanceM: toDistanceM(run.laps, lapDistanceM, 0) }));
     const runs = wholeLapRuns
-      .map(({ name, distanceM }) => `${name} ${formatDistance(distanceM, locale)}`)
-      .join(' · ');
+      .map(({ name, distanceM }) => `${name} · ${formatDistance(distanceM, locale)}`)
+      .join('\n');
     const isConfirmed =
       wholeLapRuns.length === 0 ||
       (await sheets.confirm({
@@ -139,7 +139,10 @@ export function DistanceEntry({
         label={t('speedTest.distances')}
         options={FIELDS.map((value) => ({
           value,
-          label: t(`speedTest.fields.${value}`, { distance: formatDistance(lapDistanceM, locale) }),
+          label: t(`speedTest.fields.${value}`),
+          description: t(`speedTest.fieldUnits.${value}`, {
+            distance: formatDistance(lapDistanceM, locale),
+          }),
         }))}
         value={field}
         onChange={setField}

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { buildClassFixture } from '@dev/testing/fixtures';
 import {
   advanceTime,
@@ -186,4 +187,27 @@ describe('a timed run', () => {
     await pressButton('Save');
     expect(getPayloads()).toMatchObject([{ distanceM: 2000, masKmh: 10, vo2max: 35 }]);
   });
+});
+
+test('a known MAS with no session can be corrected in the folder', async () => {
+  const { classId, studentIds, changes } = buildClassFixture({ studentCount: 1 });
+  const row = {
+    id: randomUUID(),
+    studentId: studentIds[0]!,
+    sessionId: null,
+    tool: 'mas',
+    payload: { protocol: 'manual', masKmh: 11, vo2max: 38.5 },
+    createdAt: new Date().toISOString(),
+  } as const;
+  const app = await renderApp({
+    changes: [...changes, { table: 'result', row }],
+    url: `/classes/${classId}/students/${row.studentId}`,
+  });
+  await pressButton(/^Known MAS/);
+  await pressButton('View and correct');
+  await typeOnKeypad('12');
+  await pressButton('Save');
+  expect(app.getClassRows('result', classId)).toMatchObject([
+    { sessionId: null, payload: { protocol: 'manual', masKmh: 12, vo2max: 42 } },
+  ]);
 });
