@@ -48,7 +48,7 @@ test('classes', async ({ openDevice }) => {
   await device.captureScreenshot('classes-delete');
   await device.tap(t('classes.deletion.archiveInstead'));
   await device.page.clock.fastForward(5_000);
-  await device.tap(t('classes.archive.section'));
+  await device.tap(startsWith(t('classes.archive.section')));
   await device.getControl(/^6e A/).scrollIntoViewIfNeeded();
   await device.captureScreenshot('classes-archive');
   await device.openClass('6e A');

@@ -67,11 +67,7 @@ function ArchiveSection({ classes, today }: { classes: ClassRow[]; today: string
   const sortedClasses = groupClassesByYear(classes).flatMap((group) => group.classes);
   return (
     <>
-      <Touchable
-        aria-label={t('classes.archive.section')}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-      >
+      <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
         <SectionHeader
           title={t('classes.archive.section')}
           subtitle={t('classes.archive.count', { count: classes.length })}

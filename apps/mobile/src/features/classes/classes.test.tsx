@@ -94,7 +94,7 @@ test('an archived class lists its students after a relaunch, without tools', asy
   const app = await renderClasses();
   await archiveClass();
   await app.relaunch();
-  await pressButton('Archived classes');
+  await pressButton(/^Archived classes/);
   await pressButton(/^5e B/);
   expect(await screen.findByRole('button', { name: 'Adam B.' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Scores' })).toBeNull();
@@ -104,7 +104,7 @@ test('a restored class is listed with its students', async () => {
   const app = await renderClasses();
   await archiveClass();
   await app.relaunch();
-  await pressButton('Archived classes');
+  await pressButton(/^Archived classes/);
   await pressButton('Options for 5e B');
   await pressButton('Restore the class');
   expect(await screen.findByText('Year 8 · 3 students')).toBeOnTheScreen();
