@@ -15,10 +15,9 @@ import {
   EmptyState,
   ListCard,
   ListRow,
-  Screen,
   SectionHeader,
 } from '@/components/ui';
-import { NoStudentsState } from '@/features/students/NoStudentsState';
+import { RosterScreen } from '@/features/students/RosterScreen';
 import { useToday } from '@/hooks/useClockValue';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
 import { useLocale } from '@/hooks/useLocale';
@@ -42,18 +41,10 @@ export function ExemptionsScreen(): ReactElement {
   const roster = useRoster(classRow.id, today);
   const groups = groupExcusals(useClassRows('exemption', classRow.id), today);
   const filledPeriods = PERIODS.filter(({ period }) => groups[period].length > 0);
-  const header = { title: t('attendance.exemptions.title'), overline: classRow.name };
 
-  if (roster.length === 0) {
-    return (
-      <Screen {...header}>
-        <NoStudentsState classId={classRow.id} />
-      </Screen>
-    );
-  }
   return (
-    <Screen
-      {...header}
+    <RosterScreen
+      title={t('attendance.exemptions.title')}
       footer={
         <Button
           fill
@@ -87,7 +78,7 @@ export function ExemptionsScreen(): ReactElement {
           </ListCard>
         </Fragment>
       ))}
-    </Screen>
+    </RosterScreen>
   );
 }
 

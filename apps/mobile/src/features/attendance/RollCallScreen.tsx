@@ -2,9 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/ErrorScreens';
 import { StudentGrid, StudentTile } from '@/components/studentGrid';
-import { Button, Column, navigateBack, Screen, Text } from '@/components/ui';
+import { Button, Column, navigateBack, Text } from '@/components/ui';
 import { UndoButton } from '@/components/UndoButton';
-import { NoStudentsState } from '@/features/students/NoStudentsState';
+import { RosterScreen } from '@/features/students/RosterScreen';
 import { useToday } from '@/hooks/useClockValue';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
 import { useLocale } from '@/hooks/useLocale';
@@ -32,10 +32,6 @@ function RollCall({ date }: { date: string }): ReactElement {
   const scopeId = useVisitScopeId();
   const record = useRecorder(scopeId);
   const { buildAddition, buildRemoval } = useExemptionChanges();
-  const header = {
-    title: t('attendance.rollCall.title'),
-    overline: `${classRow.name} · ${formatDate(date, 'weekday')}`,
-  };
 
   const toggleAbsence = ({ student, name, status }: RosterEntry): void =>
     record(
@@ -45,16 +41,10 @@ function RollCall({ date }: { date: string }): ReactElement {
         : buildAddition(student.id, 'absent', date),
     );
 
-  if (roster.length === 0) {
-    return (
-      <Screen {...header}>
-        <NoStudentsState classId={classRow.id} />
-      </Screen>
-    );
-  }
   return (
-    <Screen
-      {...header}
+    <RosterScreen
+      title={t('attendance.rollCall.title')}
+      overline={`${classRow.name} · ${formatDate(date, 'weekday')}`}
       isWide
       isScrollable={false}
       footer={
@@ -85,6 +75,6 @@ function RollCall({ date }: { date: string }): ReactElement {
           />
         ))}
       </StudentGrid>
-    </Screen>
+    </RosterScreen>
   );
 }

@@ -125,3 +125,9 @@ describe('Exemptions', () => {
     expect(getExemptions(1)).toEqual([]);
   });
 });
+
+test('the roll call of a class without students prompts to add them', async () => {
+  const { classId, changes } = buildClassFixture({ studentCount: 0 });
+  await renderApp({ changes, url: `/classes/${classId}/roll-call` });
+  expect(await screen.findByText('Add your students')).toBeOnTheScreen();
+});

@@ -35,6 +35,14 @@ test('creating a class stores its trimmed name', async () => {
   expect(selectRootRows(store.getState(), 'class')).toMatchObject([{ name: '4e C' }]);
 });
 
+test('creating a class opens the import of its students', async () => {
+  await renderApp();
+  await pressButton('Create a class');
+  await fillField('Class name', '4e C');
+  await pressButton('Create and add students');
+  expect(await screen.findByRole('heading', { name: 'Add students' })).toBeOnTheScreen();
+});
+
 test.each([
   ['  ', 'Give the class a name.'],
   ['x'.repeat(41), 'Use 40 characters at most.'],

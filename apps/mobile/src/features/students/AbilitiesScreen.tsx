@@ -3,7 +3,7 @@ import { ABILITY_LEVELS, formatStudentName } from '@chalkline/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LevelPicker } from '@/components/LevelPicker';
-import { Button, ListCard, navigateBack, Row, Screen, Text } from '@/components/ui';
+import { Button, ListCard, navigateBack, Row, Text } from '@/components/ui';
 import { UndoButton } from '@/components/UndoButton';
 import { useToday } from '@/hooks/useClockValue';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
@@ -12,25 +12,17 @@ import { useRecorder } from '@/hooks/useRecorder';
 import { useRoster } from '@/hooks/useRoster';
 import { useVisitScopeId } from '@/hooks/useVisitScopeId';
 import { spacing } from '@/theme';
-import { NoStudentsState } from './NoStudentsState';
+import { RosterScreen } from './RosterScreen';
 
 export function AbilitiesScreen(): ReactElement {
   const { t } = useLocale();
   const classRow = useCurrentClass();
   const roster = useRoster(classRow.id, useToday());
   const scopeId = useVisitScopeId();
-  const header = { title: t('students.abilities.title'), overline: classRow.name };
 
-  if (roster.length === 0) {
-    return (
-      <Screen {...header}>
-        <NoStudentsState classId={classRow.id} />
-      </Screen>
-    );
-  }
   return (
-    <Screen
-      {...header}
+    <RosterScreen
+      title={t('students.abilities.title')}
       footer={
         <>
           <UndoButton scopeId={scopeId} />
@@ -46,7 +38,7 @@ export function AbilitiesScreen(): ReactElement {
           <AbilityRow key={student.id} student={student} scopeId={scopeId} />
         ))}
       </ListCard>
-    </Screen>
+    </RosterScreen>
   );
 }
 
