@@ -4,7 +4,7 @@ import { calculateVo2max, deriveResultId, deriveSwimStepId } from '@chalkline/do
 import type { RowChange } from '@chalkline/sync';
 import type { ClassFixture } from './fixtures';
 
-type ToolUse = Pick<ToolInstanceRow, 'tool' | 'settings'> & {
+export type ToolUse = Pick<ToolInstanceRow, 'tool' | 'settings'> & {
   /** Returns null for a student who has no Result. */
   buildResult: (studentIndex: number) => Pick<ResultRow, 'tool' | 'payload'> | null;
 };
@@ -36,7 +36,7 @@ export function buildScoreUse(title: string, values: number[]): ToolUse {
   const event = { title, unit: 'metres', direction: 'higher' } as const;
   return {
     tool: 'scores',
-    settings: { ...event, attemptCount: 1 },
+    settings: { ...event, mode: 'individual', attemptCount: 1 },
     buildResult(studentIndex) {
       const value = values[studentIndex];
       if (value === undefined) return null;

@@ -96,7 +96,6 @@ export function PreviewStep({
           variant="secondary"
           icon="swap-horizontal"
           label={t('rosterImport.swap')}
-          accessibilityLabel={t('rosterImport.swapLabel')}
           onPress={() => changeMappings(source.sheets.map(swapSheetNames))}
         />
         <Button

@@ -64,7 +64,7 @@ describe('into a class', () => {
   test('names marked the wrong way round can be swapped', async () => {
     await openImport();
     await pasteList('ADAM Baker\nHUGO Moreau');
-    await pressButton('Swap first and last names');
+    await pressButton('Swap names');
     expect(screen.getByText('Hugo M.')).toBeOnTheScreen();
   });
 

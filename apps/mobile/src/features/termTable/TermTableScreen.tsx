@@ -91,7 +91,11 @@ export function TermTableScreen(): ReactElement {
         />
       }
     >
-      <TermFilters sessions={sessions} filter={filter} onChange={setFilter} />
+      {sessions.length > 0 ? (
+        <TermFilters sessions={sessions} filter={filter} onChange={setFilter} />
+      ) : (
+        <Banner tone="info" icon="information-outline" message={t('termTable.noSessionsYet')} />
+      )}
       {model.sessions.length === 0 && sessions.length > 0 && (
         <Banner
           message={t('termTable.noSessions')}

@@ -14,7 +14,6 @@ export const rosterImport = {
   showPreview: 'Preview',
   previewTitle: 'Check the list',
   swap: 'Swap names',
-  swapLabel: 'Swap first and last names',
   unnamedClass: 'New class',
   nameClass: 'Name or rename {{name}}',
   existingCount_one: '{{count}} already in the class',

@@ -16,7 +16,6 @@ export const rosterImport: typeof en.rosterImport = {
   showPreview: 'Aperçu',
   previewTitle: 'Vérifier la liste',
   swap: 'Inverser',
-  swapLabel: 'Inverser noms et prénoms',
   unnamedClass: 'Nouvelle classe',
   nameClass: 'Nommer ou renommer {{name}}',
   existingCount_one: '{{count}} déjà dans la classe',
