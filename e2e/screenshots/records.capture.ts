@@ -45,6 +45,9 @@ test('student folder', async ({ openDevice }) => {
   await device.captureScreenshot('record-timeline-earlier');
   await device.getControl(/^Long jump/).click();
   await device.captureScreenshot('record-result-menu');
+  await device.tap(t('common.close'));
+  await device.tap(t('laps.title'), 'radio');
+  await device.captureScreenshot('record-filtered');
 });
 
 test('empty folder and term table', async ({ openDevice }) => {

@@ -36,3 +36,8 @@ export function formatCell(
 export function escapeHtml(text: string): string {
   return text.replace(HTML_SPECIAL_CHARACTERS, (character) => `&#${character.charCodeAt(0)};`);
 }
+
+/** Replaces spaces with no-break spaces, so that a figure stays on one line with its unit. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -92,7 +92,7 @@ export interface ToolDefinition<Instance extends ToolInstanceRow = ToolInstanceR
   ): SoundSchedule;
   buildReport?(source: ReportSource<Instance>): ExportableReport;
   result?: ResultDefinition;
-  /** A part of the student folder, above its timeline. */
+  /** A part of the student folder: below the whole timeline, or above this tool's Results. */
   StudentSection?(props: { studentId: string }): ReactElement | null;
   /** This tool's part of a student's printed folder. */
   buildStudentBlocks?(source: {

@@ -1,9 +1,16 @@
 import { foldText } from './text';
 import type { RosterIdentity, RosterName } from './types';
 
+// A preview compares up to 2,000 names on each change, and folding one is a native call on Hermes.
+const nameKeyByStudent = new WeakMap<RosterName, string>();
+
 /** Equal for names that differ only in case, accents or punctuation. */
-export function getNameKey(student: RosterName): string {
-  return `${foldText(student.firstName)}|${foldText(student.lastInitial)}`;
+export function getNameKey(student: Readonly<RosterName>): string {
+  const nameKey =
+    nameKeyByStudent.get(student) ??
+    `${foldText(student.firstName)}|${foldText(student.lastInitial)}`;
+  nameKeyByStudent.set(student, nameKey);
+  return nameKey;
 }
 
 function groupByName<Student extends RosterName>(

@@ -10,7 +10,6 @@ import { useCurrentClass } from '@/hooks/useCurrentClass';
 import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
 import { useChildRows, useRow } from '@/hooks/useRows';
-import { TOOLS } from '@/tools/registry';
 import { MasCard } from './MasCard';
 import { buildRecordMetrics } from './recordFormat';
 import { buildRecordReport } from './recordReport';
@@ -77,10 +76,6 @@ function StudentRecord({ student }: { student: StudentRow }): ReactElement {
         </Row>
         <MasCard results={filterResults(results, 'mas')} onEnterMas={enterMas} />
         <StudentDetailsCard student={student} onEdit={openEditor} />
-        {TOOLS.map(
-          ({ id, StudentSection }) =>
-            StudentSection && <StudentSection key={id} studentId={student.id} />,
-        )}
       </Timeline>
     </Screen>
   );

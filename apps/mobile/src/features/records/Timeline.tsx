@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/useClockValue';
 import { useLocale } from '@/hooks/useLocale';
 import { useChildRows } from '@/hooks/useRows';
 import { spacing } from '@/theme';
-import { findResultDefinition, RESULT_DEFINITIONS } from '@/tools/registry';
+import { findResultDefinition, RESULT_DEFINITIONS, TOOLS } from '@/tools/registry';
 import { TimelineRow } from './TimelineRow';
 import { useResultMenu } from './useResultMenu';
 
@@ -18,7 +18,10 @@ interface TimelineProps {
   children: ReactNode;
 }
 
-/** A student's Results, newest first, with a filter by tool. */
+/**
+ * A student's Results, newest first, with a filter by tool. The tools' own sections follow the
+ * whole list, and a filter brings its tool's section to the top.
+ */
 export function Timeline({ student, children }: TimelineProps): ReactElement {
   const locale = useLocale();
   const today = useToday();
@@ -40,6 +43,13 @@ export function Timeline({ student, children }: TimelineProps): ReactElement {
       return definition ? [{ result, definition }] : [];
     });
 
+  const sections = TOOLS.filter(
+    ({ result }) => activeTool === null || result?.tool === activeTool,
+  ).map(
+    ({ id, StudentSection }) =>
+      StudentSection && <StudentSection key={id} studentId={student.id} />,
+  );
+
   return (
     <View style={styles.container}>
       <FlashList
@@ -59,7 +69,11 @@ export function Timeline({ student, children }: TimelineProps): ReactElement {
                 onChange={setSelectedTool}
               />
             )}
+            {activeTool !== null && sections}
           </Column>
+        }
+        ListFooterComponent={
+          <Column style={styles.footer}>{activeTool === null && sections}</Column>
         }
         ListEmptyComponent={
           <EmptyState
@@ -82,5 +96,6 @@ const styles = StyleSheet.create({
   // The list spans the screen's padding, under which the filter scrolls.
   container: { flex: 1, marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.lg },
+  footer: { paddingTop: spacing.md },
   header: { paddingBottom: spacing.md },
 });

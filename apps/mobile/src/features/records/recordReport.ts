@@ -1,6 +1,11 @@
 import type { ClassRow, ExemptionRow, ResultRow, StudentRow } from '@chalkline/api';
 import { filterResults, formatStudentName, sortByCreation } from '@chalkline/domain';
-import type { Report, ReportBlock, ReportSection } from '@chalkline/reports';
+import {
+  preventWrapping,
+  type Report,
+  type ReportBlock,
+  type ReportSection,
+} from '@chalkline/reports';
 import { selectChildRows, selectInstanceResults } from '@chalkline/sync';
 import type { Locale } from '@/locales';
 import type { RootState } from '@/store';
@@ -24,30 +29,35 @@ function buildMasChart(results: readonly ResultRow[], { t, formatDate }: Locale)
   return [{ type: 'lineChart', title, points, fractionDigits: 1 }];
 }
 
-function buildResultTables(
+/** One table for all tools. Its header, which repeats on every page, names the student. */
+function buildResultTable(
   results: readonly ResultRow[],
-  { state, locale }: RecordSource,
+  { student, state, locale }: RecordSource,
 ): ReportBlock[] {
   const { t } = locale;
-  if (results.length === 0) return [{ type: 'paragraph', text: t('records.noResultsTitle') }];
-  return RESULT_DEFINITIONS.flatMap((definition): ReportBlock[] => {
-    const rows = filterResults(results, definition.tool).map((result) => {
+  const rows = RESULT_DEFINITIONS.flatMap((definition) =>
+    filterResults(results, definition.tool).map((result, index) => {
       const instanceResults = selectInstanceResults(state, result.toolInstanceId ?? '');
       const { title, detail, value } = definition.describe(result, locale, instanceResults);
-      return [locale.formatDate(result.createdAt, 'medium'), title, detail ?? '–', value];
-    });
-    if (rows.length === 0) return [];
-    const columns = [
-      { label: t('records.report.date') },
-      { label: t('records.report.result') },
-      { label: t('records.report.detail') },
-      { label: t('records.report.value'), align: 'right' as const },
-    ];
-    return [
-      { type: 'heading', text: definition.getName(locale) },
-      { type: 'table', columns, rows },
-    ];
-  });
+      return [
+        index === 0 ? definition.getName(locale) : null,
+        preventWrapping(locale.formatDate(result.createdAt, 'medium')),
+        detail ? `${title} · ${detail}` : title,
+        preventWrapping(value),
+      ];
+    }),
+  );
+  if (rows.length === 0) return [{ type: 'paragraph', text: t('records.noResultsTitle') }];
+  const columns = [
+    { label: t('records.report.tool') },
+    { label: t('records.report.date') },
+    { label: t('records.report.result', { name: formatStudentName(student) }) },
+    { label: t('records.report.value'), align: 'right' as const },
+  ];
+  return [
+    { type: 'heading', text: t('records.results') },
+    { type: 'table', columns, rows },
+  ];
 }
 
 function buildExemptionTable(exemptions: readonly ExemptionRow[], locale: Locale): ReportBlock[] {
@@ -84,7 +94,7 @@ export function buildRecordSection(source: RecordSource): ReportSection {
       { type: 'metrics', items: buildRecordMetrics(results, swimSteps, locale) },
       ...buildMasChart(results, locale),
       ...TOOLS.flatMap((tool) => tool.buildStudentBlocks?.({ studentId, state, locale }) ?? []),
-      ...buildResultTables(results, source),
+      ...buildResultTable(results, source),
       ...buildExemptionTable(selectChildRows(state, 'exemption', studentId), locale),
     ],
   };

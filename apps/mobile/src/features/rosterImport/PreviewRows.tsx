@@ -1,4 +1,4 @@
-import { formatStudentName, getStudentInitials, type ImportEntry } from '@chalkline/domain';
+import { formatStudentName, type ImportEntry } from '@chalkline/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, IconButton, ListRow, SectionHeader, Toggle } from '@/components/ui';
@@ -39,6 +39,13 @@ export function GroupHeader({ group, onRename }: GroupHeaderProps): ReactElement
   );
 }
 
+const AVATARS = {
+  new: { icon: 'account-plus-outline', tone: 'info' },
+  warning: { icon: 'alert-outline', tone: 'warning' },
+  existing: { icon: 'account-check-outline', tone: 'neutral' },
+  excluded: { icon: 'account-off-outline', tone: 'neutral' },
+} as const;
+
 interface EntryRowProps {
   entry: ImportEntry;
   earlierStudent: EarlierStudent | undefined;
@@ -66,17 +73,7 @@ export function EntryRow({ entry, earlierStudent, onEdit, onToggle }: EntryRowPr
       title={name}
       titleColor={isNew ? 'text' : 'textSecondary'}
       subtitle={[details.filter(Boolean).join(' · '), ...notes].filter(Boolean).join('\n')}
-      leading={
-        isNew && warning ? (
-          <Avatar shape="circle" tone="warning" icon="alert-outline" />
-        ) : (
-          <Avatar
-            shape="circle"
-            tone={isNew ? 'info' : 'neutral'}
-            initials={getStudentInitials(student)}
-          />
-        )
-      }
+      leading={<Avatar shape="circle" {...AVATARS[isNew && warning ? 'warning' : status]} />}
       trailing={
         status === 'existing' ? (
           <Icon name="check" color="success" />

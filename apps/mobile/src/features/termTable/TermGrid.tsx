@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { FlatList, useWindowDimensions, View } from 'react-native';
+import { FlatList, Text as NativeText, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { Text, Touchable } from '@/components/ui';
 import { MAX_FONT_SCALE } from '@/components/ui/Text';
 import { useLocale } from '@/hooks/useLocale';
-import { createThemedStyles, radius, sizes, spacing } from '@/theme';
+import { createThemedStyles, radius, sizes, spacing, typography } from '@/theme';
 import { HeaderCell } from './HeaderCell';
 import type { TermColumn, TermRow, TermSort } from './termModel';
 
@@ -41,11 +41,12 @@ export function TermGrid({
   const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
   const columnWidth = COLUMN_WIDTH * scale;
   const nameWidth = Math.min(width * NAME_WIDTH_RATIO, MAX_NAME_WIDTH) * scale;
-  const rowSize = { height: Math.round(sizes.target * scale) };
-  const rowStyles = [
-    [styles.cell, rowSize],
-    [styles.cell, rowSize, styles.stripe],
-  ];
+  const rowHeight = Math.round(sizes.target * scale);
+  const valueSize = {
+    height: rowHeight,
+    lineHeight: rowHeight,
+    fontSize: typography.label.fontSize * scale,
+  };
 
   const getHeaderProps = (columnKey: string | null) => ({
     height: HEADER_HEIGHT * scale,
@@ -66,19 +67,22 @@ export function TermGrid({
         />
         {rows.map((row, index) => {
           const text = column.getText(row) ?? '–';
+          // One native element for each cell: their number decides how fast the table opens.
           return (
-            <View key={row.student.id} style={rowStyles[index % 2]}>
-              <Text
-                accessibilityLabel={`${row.name}, ${title}, ${text}`}
-                variant={column.isSummary ? 'strong' : 'label'}
-                color={text === '–' || text === '0' ? 'textSecondary' : 'text'}
-                align="center"
-                numberOfLines={2}
-                style={styles.value}
-              >
-                {text}
-              </Text>
-            </View>
+            <NativeText
+              key={row.student.id}
+              accessibilityLabel={`${row.name}, ${title}, ${text}`}
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={[
+                styles.value,
+                valueSize,
+                index % 2 === 1 && styles.stripe,
+                (text === '–' || text === '0') && styles.emptyValue,
+              ]}
+            >
+              {text}
+            </NativeText>
           );
         })}
       </View>
@@ -100,7 +104,7 @@ export function TermGrid({
             <Touchable
               key={student.id}
               onPress={() => onStudentPress(student.id)}
-              style={[rowStyles[index % 2], styles.nameCell]}
+              style={[styles.nameCell, { height: rowHeight }, index % 2 === 1 && styles.stripe]}
             >
               <Text variant="label" numberOfLines={2}>
                 {name}
@@ -139,8 +143,8 @@ const useStyles = createThemedStyles((colors) => ({
   content: { flexDirection: 'row' },
   nameColumn: { borderRightWidth: 1, borderColor: colors.border },
   columns: { flex: 1 },
-  cell: { justifyContent: 'center', paddingHorizontal: spacing.xs },
-  nameCell: { paddingLeft: spacing.md },
+  nameCell: { justifyContent: 'center', paddingLeft: spacing.md, paddingRight: spacing.xs },
   stripe: { backgroundColor: colors.background },
-  value: { fontVariant: ['tabular-nums'] },
+  value: { ...typography.value, color: colors.text, textAlign: 'center' },
+  emptyValue: { color: colors.textSecondary },
 }));

@@ -33,7 +33,6 @@ export interface TermColumn {
   getText: (row: TermRow) => string | null;
   /** The decimals of `getValue` in a spreadsheet; by default as many as it has. */
   fractionDigits?: number;
-  isSummary: boolean;
 }
 
 export interface TermModel {
@@ -60,7 +59,6 @@ function buildSummaryColumns({ t, formatNumber }: Locale): TermColumn[] {
     key,
     tone,
     fractionDigits,
-    isSummary: true,
     getTitle: () => title,
     getCaption: () => caption,
     getValue: (row) => row[key],
@@ -89,7 +87,6 @@ function buildResultColumn(group: TermResultGroup, state: RootState, locale: Loc
   const column: TermColumn = {
     key: group.key,
     tone: definition.tone,
-    isSummary: false,
     getTitle: () =>
       (instance && findTool(instance.tool)?.getInstanceTitle(instance, locale)) ??
       definition.getName(locale),

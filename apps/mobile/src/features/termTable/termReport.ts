@@ -1,6 +1,6 @@
 import type { ClassRow } from '@chalkline/api';
 import type { TermFilter } from '@chalkline/domain';
-import type { ReportCell, ReportTable } from '@chalkline/reports';
+import { preventWrapping, type ReportCell, type ReportTable } from '@chalkline/reports';
 import type { ExportableReport } from '@/hooks/useReportExport';
 import type { Locale } from '@/locales';
 import type { TermColumn, TermRow } from './termModel';
@@ -43,7 +43,9 @@ export function buildTermReport(source: TermReportSource): ExportableReport {
     subtitle: [classRow.name, filter.activity, period].filter(Boolean).join(' · '),
     language: locale.language,
     orientation: 'landscape',
-    sections: [{ blocks: [buildTable((column, row) => column.getText(row) ?? '–')] }],
+    sections: [
+      { blocks: [buildTable((column, row) => preventWrapping(column.getText(row) ?? '–'))] },
+    ],
     csvTable: buildTable((column, row) => column.getValue(row) ?? column.getText(row)),
   };
 }

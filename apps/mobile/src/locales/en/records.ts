@@ -45,8 +45,8 @@ export const records = {
   deleteMessage: '{{result}} will be removed from the folder of {{name}}, on all your devices.',
   report: {
     date: 'Date',
-    result: 'Result',
-    detail: 'Detail',
+    tool: 'Tool',
+    result: 'Result ({{name}})',
     value: 'Value',
     dates: 'Dates',
     status: 'Status',

@@ -38,12 +38,12 @@ export const rosterImport: typeof en.rosterImport = {
   done_other: '{{count}} élèves ajoutés.',
   editor: {
     title: 'Modifier l’élève',
-    source: 'Dans votre liste : {{name}}',
+    source: 'Dans votre liste : {{name}}',
     readings: 'Lire le nom comme',
   },
   classes: {
     title: 'Classes de cette liste',
-    summary: 'Sélection : {{selected}} sur {{total}}',
+    summary: 'Sélection : {{selected}} sur {{total}}',
     createMessage: 'Chacune devient une classe.',
     mergeMessage: 'Les élèves des classes choisies rejoignent la classe {{name}}.',
     unlabelled: 'Sans classe',
@@ -54,7 +54,7 @@ export const rosterImport: typeof en.rosterImport = {
     title: 'Colonnes',
     sheet: 'Feuille',
     column: 'Colonne {{number}}',
-    choose: 'Que contient cette colonne ?',
+    choose: 'Que contient cette colonne ?',
     ignored: 'Non importée',
     fields: {
       fullName: 'Nom et prénom',
@@ -98,7 +98,7 @@ export const rosterImport: typeof en.rosterImport = {
     action: 'Distinguer',
     title: 'Distinguer les homonymes',
     message:
-      'Seule l’initiale est conservée : ces élèves auraient le même nom. Ajoutez un surnom ou un deuxième prénom.',
+      'Seule l’initiale est conservée : ces élèves auraient le même nom. Ajoutez un surnom ou un deuxième prénom.',
     label: '{{name}} (ligne {{number}})',
     stillAlike: 'Toujours identique à un camarade.',
     number: 'Les numéroter',
@@ -106,9 +106,9 @@ export const rosterImport: typeof en.rosterImport = {
   history: {
     title: 'Anciennes classes',
     loading: 'Recherche de ces élèves dans vos anciennes classes…',
-    failed: 'Vos anciennes classes n’ont pas pu être ouvertes : aucun historique n’est proposé.',
-    found_one: '{{count}} élève figure dans une ancienne classe. Reprendre son historique ?',
-    found_other: '{{count}} élèves figurent dans d’anciennes classes. Reprendre leur historique ?',
+    failed: 'Vos anciennes classes n’ont pas pu être ouvertes : aucun historique n’est proposé.',
+    found_one: '{{count}} élève figure dans une ancienne classe. Reprendre son historique ?',
+    found_other: '{{count}} élèves figurent dans d’anciennes classes. Reprendre leur historique ?',
     chosen_one: '{{count}} élève garde son historique.',
     chosen_other: '{{count}} élèves gardent leur historique.',
     review: 'Voir',
@@ -134,7 +134,7 @@ export const rosterImport: typeof en.rosterImport = {
     damagedFile:
       'Ce classeur est abîmé ou incomplet. Téléchargez-le ou exportez-le de nouveau, ou enregistrez-le en CSV.',
     invalidCharacters:
-      'Des accents sont déjà abîmés à la ligne {{lineNumber}}. Exportez de nouveau la liste en XLSX ou en « CSV UTF-8 ».',
+      'Des accents sont déjà abîmés à la ligne {{lineNumber}}. Exportez de nouveau la liste en XLSX ou en « CSV UTF-8 ».',
     unclosedQuote:
       'Un guillemet de la ligne {{lineNumber}} n’est jamais refermé. Supprimez-le, puis réessayez.',
     noNamesFound:

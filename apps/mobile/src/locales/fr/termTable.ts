@@ -2,16 +2,16 @@ import type * as en from '../en';
 
 export const termTable: typeof en.termTable = {
   title: 'Tableau de période',
-  allDates: 'Toutes les dates',
+  allDates: 'Toute l’année',
   dates: 'Dates',
-  datesButton: 'Dates : {{period}}',
+  datesButton: 'Dates : {{period}}',
   from: 'Du',
   to: 'Au',
   lastWeeks: '{{weekCount}} dernières semaines',
   invalidRange: 'La fin précède le début.',
   apply: 'Afficher cette période',
   activity: 'Activité',
-  allActivities: 'Toutes les activités',
+  allActivities: 'Toutes activités',
   sessionCount_one: '{{count}} séance',
   sessionCount_other: '{{count}} séances',
   noSessions: 'Aucune séance ne correspond à ces filtres.',
@@ -26,5 +26,5 @@ export const termTable: typeof en.termTable = {
   sortBy: 'Trier par {{label}}',
   sortedAscending: '{{label}}, tri croissant',
   sortedDescending: '{{label}}, tri décroissant',
-  emptyMessage: 'Ajoutez vos élèves : leurs résultats s’aligneront ici.',
+  emptyMessage: 'Ajoutez vos élèves : leurs résultats s’aligneront ici.',
 };
