@@ -36,6 +36,9 @@ const darkColors = {
   purpleBib: '#c4b5fd',
   pinkBib: '#f9a8d4',
   greyBib: '#d4d4d8',
+  // Readable text in these two hues is brown on white, so their shapes take a brighter colour.
+  yellowBibFill: '#facc15',
+  orangeBibFill: '#fb923c',
 };
 
 export type ColorName = keyof typeof darkColors;
@@ -68,6 +71,8 @@ const lightColors: Colors = {
   purpleBib: '#6d28d9',
   pinkBib: '#be1879',
   greyBib: '#52525b',
+  yellowBibFill: '#eab308',
+  orangeBibFill: '#f97316',
 };
 
 /** Colours of the logo and the illustrations, equal in both schemes. */

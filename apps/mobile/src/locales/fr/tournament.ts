@@ -24,7 +24,7 @@ export const tournament: typeof en.tournament = {
   startRoundRobin_one: 'Créer {{count}} match',
   startRoundRobin_other: 'Créer {{count}} matchs',
   startChallenge: 'Lancer les défis',
-  progress: '{{played}} sur {{total}}',
+  progress: 'Joués : {{played}} sur {{total}}',
   view: 'Affichage',
   views: { courts: 'Terrains', matches: 'Matchs', standings: 'Classement', ladder: 'Classement' },
   court: 'Terrain {{number}}',
@@ -70,7 +70,7 @@ export const tournament: typeof en.tournament = {
   standing:
     '{{rank}}, {{name}}, {{points}} pts, gagnés {{winCount}}, nuls {{drawCount}}, perdus {{lossCount}}, différence {{goalDifference}}',
   ladderHint:
-    'Touchez qui lance le défi, un ou deux rangs au-dessus. Une victoire échange les places.',
+    'Touchez qui lance le défi. Battre un adversaire placé un ou deux rangs plus haut donne sa place.',
   record: '{{winCount}} G · {{drawCount}} N · {{lossCount}} P',
   challengeTitle: '{{name}} défie…',
   challengeLive: 'Jouer contre {{name}}',

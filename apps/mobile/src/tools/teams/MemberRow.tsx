@@ -20,6 +20,8 @@ const HANDLE_ACTIVATION: PanGestureConfig = { minDistance: 2 };
 const SIDEWAYS_ACTIVATION: PanGestureConfig = { activeOffsetX: [-12, 12], failOffsetY: [-12, 12] };
 const LONG_PRESS_ACTIVATION: PanGestureConfig = { activateAfterLongPress: 350 };
 
+/** The tray can appear under a finger that has not moved, which must not count as a drop. */
+const MIN_DROP_DISTANCE = 12;
 const PREVIEW_WIDTH = 160;
 
 function buildDragConfig(
@@ -41,9 +43,10 @@ function buildDragConfig(
       pointer.set({ x, y });
       scheduleOnRN(hover, { x, y });
     },
-    onDeactivate: ({ absoluteX: x, absoluteY: y, canceled }) => {
+    onDeactivate: ({ absoluteX: x, absoluteY: y, translationX, translationY, canceled }) => {
       'worklet';
-      scheduleOnRN(endDrag, canceled ? null : { x, y });
+      const isDrop = !canceled && Math.hypot(translationX, translationY) >= MIN_DROP_DISTANCE;
+      scheduleOnRN(endDrag, isDrop ? { x, y } : null);
     },
   };
 }

@@ -44,7 +44,7 @@ export function NextMatchCard({ tournament, match, actions }: MatchProps): React
           <Text variant="overline" color="textSecondary">
             {location}
           </Text>
-          <Row>
+          <Row wrap style={styles.teams}>
             <TeamLabel team={home} />
             <Text color="textSecondary">{t('tournament.versus')}</Text>
             <TeamLabel team={away} />
@@ -73,6 +73,7 @@ export function NextMatchCard({ tournament, match, actions }: MatchProps): React
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 0, paddingHorizontal: 12 },
+  teams: { rowGap: 0 },
   match: {
     flex: 1,
     minHeight: sizes.button,

@@ -67,6 +67,7 @@ function buildFixturesTable(
       { label: t('tournament.report.match') },
       { label: t('tournament.report.score'), align: 'center' },
     ],
+    rowHeight: tournament.settings.format === 'roundRobin' ? 'tall' : 'normal',
     rows: rounds.flatMap(({ round, matches, byeText }) => [
       ...matches.map((match) => [
         match.round,

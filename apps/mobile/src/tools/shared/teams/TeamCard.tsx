@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon, Row, Text, Touchable, type IconName } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { createThemedStyles, getTint, radius, sizes, spacing, useTheme } from '@/theme';
-import { findBibColor, getTeamColor } from './bibColors';
+import { getBibFillColor } from './bibColors';
 import { TeamLabel } from './TeamLabel';
 
 const CARD_MARGIN = spacing.xs;
@@ -50,7 +50,7 @@ export function TeamCard({
   const styles = useStyles();
   const theme = useTheme();
   const countLabel = useLocale().t('savedTeams.playerCount', { count: playerCount });
-  const color = theme.colors[findBibColor(team) ? getTeamColor(team) : 'team'];
+  const color = theme.colors[getBibFillColor(team) ?? 'team'];
   const header = (
     <Row gap="xs" style={styles.header}>
       <Row fill>

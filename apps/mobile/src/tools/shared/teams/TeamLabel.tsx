@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text } from '@/components/ui';
 import type { typography } from '@/theme';
-import { findBibColor, getTeamColor } from './bibColors';
+import { getBibFillColor, getTeamColor } from './bibColors';
 
 interface BibIconProps {
   team: Pick<TeamRow, 'color'>;
@@ -12,8 +12,8 @@ interface BibIconProps {
 
 /** Renders nothing for a team without a bib colour. */
 export function BibIcon({ team, size = 20 }: BibIconProps): ReactElement | null {
-  if (!findBibColor(team)) return null;
-  return <Icon name="tshirt-crew" size={size} color={getTeamColor(team)} />;
+  const color = getBibFillColor(team);
+  return color ? <Icon name="tshirt-crew" size={size} color={color} /> : null;
 }
 
 interface TeamLabelProps {

@@ -24,3 +24,10 @@ export function getTeamColor(team: Pick<TeamRow, 'color'>): ColorName {
   const bibColor = findBibColor(team);
   return bibColor ? `${bibColor}Bib` : 'text';
 }
+
+/** Returns the colour of a shape that stands for the team, or undefined for a team without a bib. */
+export function getBibFillColor(team: Pick<TeamRow, 'color'>): ColorName | undefined {
+  const bibColor = findBibColor(team);
+  if (bibColor === 'yellow' || bibColor === 'orange') return `${bibColor}BibFill`;
+  return bibColor && `${bibColor}Bib`;
+}
