@@ -27,6 +27,14 @@ test('lap timing', async ({ openDevice }) => {
   await device.captureScreenshot('laps-student');
   await device.tap(new RegExp(`^${t('laps.lap', { number: 2 })}`));
   await device.captureScreenshot('laps-correction');
+
+  await device.page.goto('/');
+  await device.openClass();
+  await device.tap(/^Adam/);
+  await device.getText(t('laps.results.chartPercent')).scrollIntoViewIfNeeded();
+  await device.captureScreenshot('laps-student-record');
+  await device.tap(t('records.export'));
+  await device.readPrintedPdf(() => device.tap(t('common.print')), 'laps-student-record');
 });
 
 for (const studentCount of [32, 40]) {

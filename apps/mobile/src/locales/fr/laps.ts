@@ -51,7 +51,7 @@ export const laps: typeof en.laps = {
     title: 'Résultats',
     students: 'Coureurs',
     lapsOnTarget: 'Dans l’allure',
-    onTargetCount: '{{onTarget}} sur {{total}} dans l’allure',
+    onTargetCount: '{{onTarget}}/{{total}} réussis',
     emptyTitle: 'Aucun tour chronométré',
     emptyMessage: 'Touchez un élève à chacun de ses passages sur la ligne.',
     noLaps: 'Pas encore de tour',

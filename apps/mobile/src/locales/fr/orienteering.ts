@@ -2,7 +2,7 @@ import type * as en from '../en';
 
 export const orienteering: typeof en.orienteering = {
   name: 'Orientation',
-  modes: { freeOrder: 'Ordre libre', setCourse: 'Ordre imposé', relayScore: 'Relais au score' },
+  modes: { freeOrder: 'Ordre libre', setCourse: 'Ordre imposé', relayScore: 'Relais score' },
   modeHints: {
     freeOrder: 'Balises dans n’importe quel ordre. Classement au nombre de balises, puis au temps.',
     setCourse:
@@ -85,7 +85,7 @@ export const orienteering: typeof en.orienteering = {
     out: 'En course',
     back: 'Rentré',
     limit: 'Limite {{time}}',
-    overdue: 'Hors délai',
+    overdue: 'Retard',
     overdueCount_one: '{{count}} hors délai',
     overdueCount_other: '{{count}} hors délai',
     finishRunner: 'Arrivée de {{name}}',

@@ -51,7 +51,7 @@ export function buildPaceReport(
         ...lapNumbers.map((number) => buildTimeColumn(t('laps.lap', { number }))),
       ],
       rows: groups.map(({ masKmh, students }) => [
-        masKmh,
+        masKmh ?? t('laps.noMas'),
         students.map((student) => student.name).join(', '),
         masKmh && (masKmh * settings.masPercent) / 100,
         ...lapNumbers.map((lapCount) => formatTarget(masKmh, settings.masPercent, lapCount)),

@@ -8,6 +8,7 @@ import {
 } from '@chalkline/domain';
 import { selectInstanceResults } from '@chalkline/sync';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSheets } from '@/components/sheets';
 import { StudentTile } from '@/components/studentGrid';
 import { useToast } from '@/components/ToastHost';
@@ -16,7 +17,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useRuntime';
 import type { Tone } from '@/theme';
-import { TeamLabel, useToolWriter } from '../shared';
+import { BibIcon, useToolWriter } from '../shared';
 import type { InstanceOf, ToolContext } from '../types';
 import type { OrienteeringSettings } from './eventSetup';
 import { formatScore } from './orienteeringFormat';
@@ -98,8 +99,13 @@ export function ParticipantTile({
       onPress={result ? () => sheets.open(<RunSheet result={result} />) : start}
     >
       {team && (
-        <Column gap="xs" align="center">
-          <TeamLabel team={team} variant="heading" />
+        <Column gap="xs" align="center" style={styles.line}>
+          <Row gap="xs" style={styles.line}>
+            <BibIcon team={team} />
+            <Text variant="heading" numberOfLines={1} style={styles.teamName}>
+              {team.name}
+            </Text>
+          </Row>
           <Row gap="xs">
             {icon && <Icon name={icon} size={18} color={tone} />}
             <Text variant="value" color={tone ?? 'textSecondary'} numberOfLines={1}>
@@ -111,3 +117,5 @@ export function ParticipantTile({
     </StudentTile>
   );
 }
+
+const styles = StyleSheet.create({ line: { maxWidth: '100%' }, teamName: { flexShrink: 1 } });
