@@ -39,7 +39,9 @@ export function buildStudentLapBlocks(source: {
       fractionDigits,
     };
   });
-  return charts.length > 0 ? [{ type: 'heading', text: locale.t('laps.title') }, ...charts] : [];
+  return charts.length > 0
+    ? [{ type: 'heading', text: locale.t('laps.results.lapsHeading') }, ...charts]
+    : [];
 }
 
 /** The student's latest run. */
