@@ -32,7 +32,8 @@ export function UndoButton({ scopeId }: { scopeId: string }): ReactElement {
       fill
       variant="secondary"
       icon="undo"
-      label={entry ? t('common.undoNamed', { label: entry.label }) : t('common.undo')}
+      label={t('common.undo')}
+      detail={entry?.label}
       disabled={!entry}
       onPress={revertEntry}
     />

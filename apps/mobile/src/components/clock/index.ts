@@ -1,4 +1,4 @@
 export { LeadInOverlay } from './LeadInOverlay';
 export { PauseButton } from './PauseButton';
-export { SoundBanner } from './SoundBanner';
+export { SoundBanner, SoundTitleOverlay } from './SoundBanner';
 export { SoundCheckRow } from './SoundCheckRow';

@@ -54,15 +54,16 @@ export function StudentTile({
   const shownCaption = isAvailable ? caption : t(`common.attendance.${status}`);
   const color: ColorName = isAvailable ? (tone ?? 'text') : 'textSecondary';
   const isLarge = size.width >= LARGE_TILE_WIDTH;
+  const lineCount = shownCaption && size.height < TWO_LINE_TILE_HEIGHT ? 1 : 2;
   const defaultContent = (
     <>
       <Text
         variant={isLarge ? 'strong' : 'label'}
         color={color}
         align="center"
-        ellipsizeMode="middle"
+        ellipsizeMode={lineCount === 1 ? 'middle' : 'tail'}
         maxFontSizeMultiplier={1.3}
-        numberOfLines={shownCaption && size.height < TWO_LINE_TILE_HEIGHT ? 1 : 2}
+        numberOfLines={lineCount}
         style={styles.name}
       >
         {name}

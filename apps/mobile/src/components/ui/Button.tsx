@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { getTint, radius, sizes, spacing, useTheme, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -16,6 +16,8 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
 
 export interface ButtonProps {
   label: string;
+  /** A second, smaller line. */
+  detail?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -29,6 +31,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  detail,
   onPress,
   variant = 'primary',
   icon,
@@ -49,7 +52,7 @@ export function Button({
   const labelColor = LABEL_COLORS[variant];
   return (
     <Touchable
-      aria-label={accessibilityLabel ?? label}
+      aria-label={accessibilityLabel ?? (detail ? `${label} ${detail}` : label)}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
@@ -64,15 +67,22 @@ export function Button({
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={labelColor} />}
-      <Text
-        variant="strong"
-        color={labelColor}
-        align="center"
-        numberOfLines={2}
-        style={[styles.label, !isCompact && variant !== 'link' && styles.largeLabel]}
-      >
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text
+          variant="strong"
+          color={labelColor}
+          align={detail ? undefined : 'center'}
+          numberOfLines={detail ? 1 : 2}
+          style={!isCompact && variant !== 'link' && styles.largeLabel}
+        >
+          {label}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color={labelColor} numberOfLines={1}>
+            {detail}
+          </Text>
+        ) : null}
+      </View>
     </Touchable>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
@@ -10,6 +11,8 @@ export interface ScreenHeaderProps {
   overline?: string;
   /** IconButtons or a Badge, at the trailing edge. */
   actions?: ReactNode;
+  /** Positioned absolutely over the title, so that showing it moves nothing. */
+  titleOverlay?: ReactNode;
   /** A tab's screen has a large title and no back button. */
   isTab?: boolean;
   onBack?: () => void;
@@ -25,6 +28,7 @@ export function ScreenHeader({
   title,
   overline,
   actions,
+  titleOverlay,
   isTab,
   onBack = navigateBack,
 }: ScreenHeaderProps): ReactElement {
@@ -32,7 +36,7 @@ export function ScreenHeader({
   return (
     <Row gap="md">
       {!isTab && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
-      <Column gap="none" fill>
+      <Column gap="none" justify="center" fill style={styles.title}>
         {overline ? (
           <Text variant="overline" color="textSecondary" numberOfLines={1}>
             {overline}
@@ -41,8 +45,11 @@ export function ScreenHeader({
         <Text role="heading" variant={isTab ? 'largeTitle' : 'title'} numberOfLines={1}>
           {title}
         </Text>
+        {titleOverlay}
       </Column>
       {actions && <Row>{actions}</Row>}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ title: { alignSelf: 'stretch' } });

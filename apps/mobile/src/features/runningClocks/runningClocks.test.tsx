@@ -137,7 +137,7 @@ test('a clock that another device started is silent', async () => {
 
 test('"Play here" sounds a clock that another device started', async () => {
   const app = await receiveRemoteClock();
-  await pressButton('Play here');
+  await pressButton(/Play here$/);
   await advanceTime(0);
   expect(getPlayingTracks(app)).toHaveLength(1);
 });

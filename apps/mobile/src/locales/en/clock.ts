@@ -6,6 +6,11 @@ export const clock = {
   muted: 'Your phone is muted. Beeps may be silent.',
   interrupted: 'The beeps cannot play. The clock is still running, and they will rejoin it.',
   remote: 'The beeps play on the device that started this clock.',
+  short: {
+    muted: 'Phone muted. Beeps may be silent.',
+    interrupted: 'The beeps cannot play. Clock running.',
+    remote: 'Beeps on another device. Play here',
+  },
   playHere: 'Play here',
   soundCheck: 'Check the sound',
   stopSoundCheck: 'Stop the sound check',

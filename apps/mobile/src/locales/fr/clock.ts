@@ -8,6 +8,11 @@ export const clock: typeof en.clock = {
   muted: 'Le son est coupé. Les bips risquent d’être inaudibles.',
   interrupted: 'Les bips sont interrompus. Le chrono continue et ils le rattraperont.',
   remote: 'Les bips sonnent sur l’appareil qui a lancé ce chrono.',
+  short: {
+    muted: 'Son coupé : bips inaudibles.',
+    interrupted: 'Bips interrompus, le chrono continue.',
+    remote: 'Bips sur un autre appareil. Sonner ici',
+  },
   playHere: 'Sonner ici',
   soundCheck: 'Tester le son',
   stopSoundCheck: 'Arrêter le test du son',

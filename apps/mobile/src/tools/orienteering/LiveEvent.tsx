@@ -3,7 +3,7 @@ import { listUnfinishedParticipants, resolveCourses } from '@chalkline/domain';
 import { selectInstanceResults } from '@chalkline/sync';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { LeadInOverlay, PauseButton, SoundBanner } from '@/components/clock';
+import { LeadInOverlay, PauseButton, SoundTitleOverlay } from '@/components/clock';
 import { useSheets } from '@/components/sheets';
 import { StudentGrid } from '@/components/studentGrid';
 import { Button, Column, IconButton } from '@/components/ui';
@@ -67,6 +67,7 @@ export function LiveEvent({
       context={context}
       title={t('orienteering.name')}
       overline={`${context.classRow.name} · ${t(`orienteering.modes.${settings.mode}`)}`}
+      titleOverlay={settings.timeLimitS ? <SoundTitleOverlay clock={clock} /> : null}
       hidesExport
       isWide
       isScrollable={false}
@@ -82,7 +83,6 @@ export function LiveEvent({
       }
     >
       <Column fill gap="sm">
-        {settings.timeLimitS ? <SoundBanner clock={clock} /> : null}
         <RunStatusBar
           context={context}
           timerState={timerState}

@@ -1,7 +1,7 @@
 import type { TimerState } from '@chalkline/api';
 import type { SpeedTestProtocol } from '@chalkline/domain';
 import type { ReactElement, ReactNode } from 'react';
-import { LeadInOverlay, PauseButton, SoundBanner } from '@/components/clock';
+import { LeadInOverlay, PauseButton, SoundTitleOverlay } from '@/components/clock';
 import { StudentGrid } from '@/components/studentGrid';
 import { Button, Column } from '@/components/ui';
 import { UndoButton } from '@/components/UndoButton';
@@ -49,6 +49,7 @@ export function RunScreen({
           {clock.status === 'running' && <PauseButton clock={clock} isIconOnly />}
         </>
       }
+      titleOverlay={<SoundTitleOverlay clock={clock} />}
       hidesExport
       isScrollable={false}
       isWide
@@ -69,7 +70,6 @@ export function RunScreen({
         </>
       }
     >
-      <SoundBanner clock={clock} />
       {clockCard}
       <Column fill>
         <StudentGrid>{tiles}</StudentGrid>
