@@ -19,7 +19,6 @@ export const common = {
   start: 'Start',
   today: 'Today',
   undo: 'Undo',
-  undoNamed: 'Undo {{label}}',
   increase: 'Increase {{label}}',
   decrease: 'Decrease {{label}}',
   required: 'Fill in this field.',

@@ -21,7 +21,6 @@ export const common: typeof en.common = {
   start: 'Démarrer',
   today: 'Aujourd’hui',
   undo: 'Annuler',
-  undoNamed: 'Annuler {{label}}',
   increase: 'Augmenter : {{label}}',
   decrease: 'Diminuer : {{label}}',
   required: 'Remplissez ce champ.',
