@@ -1,4 +1,4 @@
-export { BIB_COLORS, findBibColor, getTeamColor, type BibColor } from './bibColors';
+export { BIB_COLORS, findBibColor, type BibColor } from './bibColors';
 export { BibIcon, TeamLabel } from './TeamLabel';
 export {
   buildTeamChanges,
@@ -12,7 +12,7 @@ export {
   type TeamInput,
 } from './teamRows';
 export { buildTeamSetMenuItems, TeamSetPicker } from './TeamSetPicker';
-export { useTeamSets, useTeamSetSelection, type TeamSet } from './teamSets';
+export { useTeamSets, useTeamSetSelection } from './teamSets';
 export { StudentPills } from './StudentPills';
 export { TeamCard, TeamGrid } from './TeamCard';
 export { buildTeamsReport, buildTeamListsBlock } from './teamsReport';
