@@ -46,14 +46,14 @@ export const CERTIFICATE_RULES = `
 .certificate::before { content: ""; position: absolute; top: 3pt; right: 3pt; bottom: 3pt; left: 3pt; border: 0.5pt solid; }
 .certificate > * + * { margin-top: 7pt; }
 .certificate header { flex-direction: column; align-items: center; gap: 3pt; padding: 0; border: 0; }
-.certificate .seal { width: 58pt; height: 58pt; }
+.certificate .seal { width: 66pt; height: 66pt; }
 .certificate h1 { font-size: 23pt; font-weight: 400; letter-spacing: 0; }
 .certificate .subtitle { margin: 0; font-size: 8.5pt; text-align: center; letter-spacing: 0.5pt; }
-.certificate .badge { align-self: center; padding-top: 2pt; padding-bottom: 2pt; font-size: 10.5pt; }
+.certificate .badge { align-self: center; margin-bottom: auto; padding-top: 2pt; padding-bottom: 2pt; font-size: 10.5pt; }
 .certificate .badge svg { width: 12pt; height: 12pt; }
 .certificate h2 { margin-top: 10pt; padding-bottom: 3pt; border-bottom: 0.75pt solid; font-size: 10pt; }
 .certificate h2 + * { margin-top: 0; }
-.certificate .recipient { flex-grow: 1; display: flex; flex-direction: column; justify-content: center; gap: 2pt; }
+.certificate .recipient { margin-top: auto; padding: 6pt 0 4pt; }
 .certificate .checklist li { align-items: center; padding: 2.5pt 0; }
 .certificate .checkbox { margin: 0; }
 .certificate .fields { gap: 4pt 18pt; }

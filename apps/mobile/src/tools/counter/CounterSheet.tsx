@@ -7,17 +7,11 @@ import {
   type CounterDefinition,
 } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
-import { ChipGroup, Column, IconButton, SegmentedControl } from '@/components/ui';
+import { ChipGroup, Column, IconButton } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import type { RosterEntry } from '@/hooks/useRoster';
-import { ToolScreen, useStudentResult, useToolWriter } from '../shared';
-import {
-  MarkingFooter,
-  NobodyPresent,
-  ScrollArea,
-  StudentSelector,
-  useSelectedStudent,
-} from '../shared/marking';
+import { useStudentResult, useToolWriter } from '../shared';
+import { MarkingScreen, ScrollArea } from '../shared/marking';
 import type { InstanceOf, ToolContext } from '../types';
 import { CountCard, CountCardGrid, UnavailableCard } from './CountCards';
 import { CounterTotals } from './CounterTotals';
@@ -57,98 +51,83 @@ function CountCell({ context, counters, entry, counter, view }: CountCellProps):
   );
 }
 
+function CounterView({
+  counter,
+  onSelect,
+  ...sheetProps
+}: SheetProps & {
+  counter: CounterDefinition;
+  onSelect: (counterId: string) => void;
+}): ReactElement {
+  const { t } = useLocale();
+  return (
+    <>
+      <ChipGroup
+        isScrollable
+        label={t('counter.action')}
+        options={sheetProps.counters.map(({ id, label }) => ({ value: id, label }))}
+        value={counter.id}
+        onChange={onSelect}
+      />
+      <ScrollArea>
+        <CountCardGrid>
+          {sheetProps.context.roster.map((entry) =>
+            entry.status === 'present' ? (
+              <CountCell
+                key={entry.student.id}
+                {...sheetProps}
+                entry={entry}
+                counter={counter}
+                view="counter"
+              />
+            ) : (
+              <UnavailableCard key={entry.student.id} entry={entry} />
+            ),
+          )}
+        </CountCardGrid>
+      </ScrollArea>
+    </>
+  );
+}
+
 export function CounterSheet({
   onEditCounters,
   ...sheetProps
 }: SheetProps & { onEditCounters: () => void }): ReactElement {
   const { context, counters } = sheetProps;
   const { t } = useLocale();
-  const [view, setView] = useState<'counter' | 'student' | 'totals'>('counter');
   const [counterId, setCounterId] = useState<string>();
-  const [selectedEntry, selectStudent] = useSelectedStudent(context.roster);
   const selectedCounter = counters.find(({ id }) => id === counterId) ?? counters[0];
 
-  const openStudent = (studentId: string): void => {
-    selectStudent(studentId);
-    setView('student');
-  };
-
   return (
-    <ToolScreen
+    <MarkingScreen
       context={context}
+      tool="counter"
       title={t('counter.name')}
-      isScrollable={false}
       actions={
         <IconButton icon="tune-variant" label={t('counter.editActions')} onPress={onEditCounters} />
       }
-      footer={<MarkingFooter instanceId={context.instanceId} />}
-    >
-      <SegmentedControl
-        label={t('marking.view')}
-        options={[
-          { value: 'counter', label: t('counter.actionTab') },
-          { value: 'student', label: t('marking.byStudent') },
-          { value: 'totals', label: t('counter.totalsTab') },
-        ]}
-        value={view}
-        onChange={setView}
-      />
-      {view === 'counter' && selectedCounter && (
-        <>
-          <ChipGroup
-            isScrollable
-            label={t('counter.action')}
-            options={counters.map(({ id, label }) => ({ value: id, label }))}
-            value={selectedCounter.id}
-            onChange={setCounterId}
-          />
-          <ScrollArea>
-            <CountCardGrid>
-              {context.roster.map((entry) =>
-                entry.status === 'present' ? (
-                  <CountCell
-                    key={entry.student.id}
-                    {...sheetProps}
-                    entry={entry}
-                    counter={selectedCounter}
-                    view={view}
-                  />
-                ) : (
-                  <UnavailableCard key={entry.student.id} entry={entry} />
-                ),
-              )}
-            </CountCardGrid>
-          </ScrollArea>
-        </>
+      tabLabels={{ item: t('counter.actionTab'), table: t('counter.totalsTab') }}
+      itemView={
+        selectedCounter && (
+          <CounterView {...sheetProps} counter={selectedCounter} onSelect={setCounterId} />
+        )
+      }
+      renderStudentView={(entry) => (
+        <Column gap="sm">
+          {counters.map((counter) => (
+            <CountCell
+              key={counter.id}
+              {...sheetProps}
+              entry={entry}
+              counter={counter}
+              view="student"
+            />
+          ))}
+        </Column>
       )}
-      {view === 'student' && !selectedEntry && <NobodyPresent />}
-      {view === 'student' && selectedEntry && (
-        <>
-          <StudentSelector
-            context={context}
-            tool="counter"
-            selectedId={selectedEntry.student.id}
-            formatResult={({ payload }) =>
-              t('counter.actionCount', { count: sumCounts(payload.counts) })
-            }
-            onSelect={selectStudent}
-          />
-          <ScrollArea>
-            <Column gap="sm">
-              {counters.map((counter) => (
-                <CountCell
-                  key={counter.id}
-                  {...sheetProps}
-                  entry={selectedEntry}
-                  counter={counter}
-                  view={view}
-                />
-              ))}
-            </Column>
-          </ScrollArea>
-        </>
-      )}
-      {view === 'totals' && <CounterTotals {...sheetProps} onSelectStudent={openStudent} />}
-    </ToolScreen>
+      renderTable={(openStudent) => <CounterTotals {...sheetProps} onSelectStudent={openStudent} />}
+      formatResult={({ payload }) => t('counter.actionCount', { count: sumCounts(payload.counts) })}
+    />
   );
 }

@@ -7,20 +7,17 @@ import {
 } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { useSheets } from '@/components/sheets';
-import { IconButton, ListCard, SegmentedControl } from '@/components/ui';
+import { IconButton, ListCard } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
 import type { RosterEntry } from '@/hooks/useRoster';
-import { ToolScreen, useInstanceResults, useStudentResult, useToolWriter } from '../shared';
+import { useInstanceResults, useStudentResult, useToolWriter } from '../shared';
 import {
   ClassTable,
   ItemPager,
-  MarkingFooter,
-  NobodyPresent,
+  MarkingScreen,
   ScrollArea,
-  StudentSelector,
   UnavailableStudentRow,
-  useSelectedStudent,
 } from '../shared/marking';
 import { MarkRow } from './MarkRow';
 import { formatMark, formatObservationScore, type ObservationContext } from './observationFormat';
@@ -143,21 +140,14 @@ export function ObservationSheet({
   const locale = useLocale();
   const { t } = locale;
   const { printReport } = useReportExport();
-  const [view, setView] = useState<'criterion' | 'student' | 'grid'>('criterion');
   const [criterionIndex, setCriterionIndex] = useState(0);
-  const [entry, selectStudent] = useSelectedStudent(context.roster);
   useGridSnapshot(context.instanceId);
 
-  const openStudent = (studentId: string): void => {
-    selectStudent(studentId);
-    setView('student');
-  };
-
   return (
-    <ToolScreen
+    <MarkingScreen
       context={context}
+      tool="observation"
       title={settings.title || t('observation.name')}
-      isScrollable={false}
       actions={
         <IconButton icon="tune-variant" label={t('observation.editGrid')} onPress={onEditGrid} />
       }
@@ -169,51 +159,29 @@ export function ObservationSheet({
           onPress: () => void printReport(buildBlankSheet({ ...context, locale }, settings)),
         },
       ]}
-      footer={<MarkingFooter instanceId={context.instanceId} />}
-    >
-      <SegmentedControl
-        label={t('marking.view')}
-        options={[
-          { value: 'criterion', label: t('observation.criterionTab') },
-          { value: 'student', label: t('marking.byStudent') },
-          { value: 'grid', label: t('observation.gridTab') },
-        ]}
-        value={view}
-        onChange={setView}
-      />
-      {view === 'criterion' && (
+      tabLabels={{ item: t('observation.criterionTab'), table: t('observation.gridTab') }}
+      itemView={
         <CriterionView
           {...sheetProps}
           criterionIndex={criterionIndex}
           onChangeIndex={setCriterionIndex}
         />
+      }
+      renderStudentView={(entry) => (
+        <ListCard>
+          {settings.criteria.map((criterion) => (
+            <MarkCell
+              key={criterion.id}
+              {...sheetProps}
+              entry={entry}
+              criterion={criterion}
+              label={criterion.label}
+            />
+          ))}
+        </ListCard>
       )}
-      {view === 'student' && !entry && <NobodyPresent />}
-      {view === 'student' && entry && (
-        <>
-          <StudentSelector
-            context={context}
-            tool="observation"
-            selectedId={entry.student.id}
-            formatResult={(result) => formatObservationScore(result.payload, locale)}
-            onSelect={selectStudent}
-          />
-          <ScrollArea>
-            <ListCard>
-              {settings.criteria.map((criterion) => (
-                <MarkCell
-                  key={criterion.id}
-                  {...sheetProps}
-                  entry={entry}
-                  criterion={criterion}
-                  label={criterion.label}
-                />
-              ))}
-            </ListCard>
-          </ScrollArea>
-        </>
-      )}
-      {view === 'grid' && <GridView {...sheetProps} onSelectStudent={openStudent} />}
-    </ToolScreen>
+      renderTable={(openStudent) => <GridView {...sheetProps} onSelectStudent={openStudent} />}
+      formatResult={({ payload }) => formatObservationScore(payload, locale)}
+    />
   );
 }

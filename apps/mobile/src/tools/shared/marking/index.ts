@@ -2,6 +2,7 @@ export { ClassTable } from './ClassTable';
 export { ItemPager } from './ItemPager';
 export { LabelListEditor } from './LabelListEditor';
 export { MarkingFooter } from './MarkingFooter';
+export { MarkingScreen } from './MarkingScreen';
 export { buildRosterTable } from './rosterTable';
 export { ScrollArea } from './ScrollArea';
 export { SetupScreen } from './SetupScreen';
