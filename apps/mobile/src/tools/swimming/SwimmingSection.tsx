@@ -7,6 +7,7 @@ import { useToday } from '@/hooks/useClockValue';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecorder } from '@/hooks/useRecorder';
 import { useChildRows, useRow } from '@/hooks/useRows';
+import { sizes } from '@/theme';
 import { PrintCertificateButton } from './PrintCertificateButton';
 import { SwimChecklist, SwimStatusCard } from './SwimChecklist';
 import { formatSwimStatus, StepIcon, SwimBadge } from './SwimProgress';
@@ -46,29 +47,29 @@ export function SwimmingSection({ studentId }: { studentId: string }): ReactElem
   const steps = useChildRows('swimStep', studentId);
   const title = locale.t('swimming.title');
   return (
-    <Touchable
-      aria-label={`${title}, ${formatSwimStatus(steps, locale)}`}
-      onPress={() => sheets.open(<SwimChecklistSheet studentId={studentId} />)}
-    >
-      <Card>
-        <Row>
-          <Avatar icon="swim" tone="info" />
+    <Card>
+      <Touchable
+        aria-label={`${title}, ${formatSwimStatus(steps, locale)}`}
+        onPress={() => sheets.open(<SwimChecklistSheet studentId={studentId} />)}
+      >
+        <Row gap="md">
+          <Avatar icon="swim" tone="info" size={sizes.target} />
           <Column fill>
             <Text variant="strong">{title}</Text>
           </Column>
           <SwimBadge steps={steps} />
           <Icon name="chevron-right" color="textSecondary" />
         </Row>
-        <Row gap="none" justify="space-between">
-          {SWIM_STEP_NUMBERS.map((stepNo) => (
-            <StepIcon
-              key={stepNo}
-              stepNo={stepNo}
-              isValidated={getStepDate(steps, stepNo) !== null}
-            />
-          ))}
-        </Row>
-      </Card>
-    </Touchable>
+      </Touchable>
+      <Row gap="none" justify="space-between">
+        {SWIM_STEP_NUMBERS.map((stepNo) => (
+          <StepIcon
+            key={stepNo}
+            stepNo={stepNo}
+            isValidated={getStepDate(steps, stepNo) !== null}
+          />
+        ))}
+      </Row>
+    </Card>
   );
 }
