@@ -164,13 +164,23 @@ export function applyOpacity(color: string, opacity: number): string {
   );
 }
 
+// The light scheme's text colours are too dark to tint with: amber would turn beige.
+const brightColorByLightColor = new Map(
+  (['accent', 'success', 'warning', 'danger', 'info', 'team'] as const).map((tone) => [
+    lightColors[tone],
+    darkColors[tone],
+  ]),
+);
+
 /** A translucent surface on which text of `color` keeps a contrast ratio of 4.5. */
 export function getTint(
   theme: Theme,
   color: string,
 ): { backgroundColor: string; borderColor: string } {
+  const brightColor = brightColorByLightColor.get(color);
+  const opacity = theme.scheme === 'dark' ? 0.14 : 0.1;
   return {
-    backgroundColor: applyOpacity(color, theme.scheme === 'dark' ? 0.14 : 0.1),
+    backgroundColor: brightColor ? applyOpacity(brightColor, 0.2) : applyOpacity(color, opacity),
     borderColor: applyOpacity(color, 0.35),
   };
 }

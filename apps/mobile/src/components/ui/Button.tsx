@@ -49,7 +49,8 @@ export function Button({
     danger: getTint(theme, colors.danger).backgroundColor,
     link: undefined,
   };
-  const labelColor = LABEL_COLORS[variant];
+  const shownVariant = disabled && variant === 'primary' ? 'secondary' : variant;
+  const labelColor = LABEL_COLORS[shownVariant];
   return (
     <Touchable
       aria-label={accessibilityLabel ?? (detail ? `${label} ${detail}` : label)}
@@ -58,7 +59,7 @@ export function Button({
       onPress={onPress}
       style={[
         styles.button,
-        { backgroundColor: backgrounds[variant] },
+        { backgroundColor: backgrounds[shownVariant] },
         isCompact && styles.compact,
         variant === 'link' && styles.link,
         fill && styles.fill,
