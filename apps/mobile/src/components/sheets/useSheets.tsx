@@ -9,6 +9,8 @@ interface Sheets {
   openMenu: (menu: Menu) => void;
   /** Resolves to false when the sheet is cancelled or dismissed. */
   confirm: (confirmation: Confirmation) => Promise<boolean>;
+  /** `confirm`, with a red Delete button. */
+  confirmDeletion: (text: Pick<Confirmation, 'title' | 'message'>) => Promise<boolean>;
   /** Asks before typed text is dropped. */
   confirmDiscard: () => Promise<boolean>;
 }
@@ -26,6 +28,8 @@ export function useSheets(): Sheets {
     open,
     openMenu: (menu) => open(<MenuSheet {...menu} />),
     confirm,
+    confirmDeletion: (text) =>
+      confirm({ ...text, confirmLabel: t('common.delete'), isDestructive: true }),
     confirmDiscard: () =>
       confirm({
         title: t('common.discard.title'),

@@ -65,14 +65,12 @@ export function ExemptionSheet({ student, exemption }: ExemptionSheetProps): Rea
   });
 
   const deleteExemption = async (row: ExemptionRow): Promise<void> => {
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('attendance.exemptions.deleteTitle'),
       message: t('attendance.exemptions.deleteMessage', {
         name,
         range: formatDateRange(row, locale),
       }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     syncEngine.writeRows([{ table: 'exemption', row: { ...row, deleted: true } }]);

@@ -20,11 +20,9 @@ export function useResultMenu(student: StudentRow): OpenResultMenu {
   const { classId } = student;
 
   const deleteResult = async (result: ResultRow, label: string): Promise<void> => {
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('records.deleteTitle'),
       message: t('records.deleteMessage', { result: label, name: formatStudentName(student) }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) syncEngine.writeRows([{ table: 'result', row: { ...result, deleted: true } }]);
   };

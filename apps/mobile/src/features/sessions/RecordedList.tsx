@@ -32,15 +32,13 @@ export function RecordedList({ context }: { context: SessionContext }): ReactEle
     router.push(getToolHref(context.classRow.id, instance));
 
   const deleteInstance = async (instance: ToolInstanceRow): Promise<void> => {
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('sessions.recorded.deleteTitle', { title: getInstanceTitle(instance, locale) }),
       message: appendResultImpact(
         t('sessions.recorded.deleteMessage'),
         selectInstanceResults(store.getState(), instance.id),
         locale,
       ),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) syncEngine.writeRows(buildInstanceDeletion(store.getState(), instance));
   };

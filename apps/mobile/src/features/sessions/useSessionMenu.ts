@@ -23,15 +23,13 @@ export function useSessionMenu(session: SessionRow): () => void {
   const canResume = session.date === today && !findOpenSession(sessions, today);
 
   const deleteSession = async (): Promise<void> => {
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('sessions.deletion.title'),
       message: appendResultImpact(
         t('sessions.deletion.message'),
         selectSessionResults(store.getState(), session.id),
         locale,
       ),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     navigateBack();

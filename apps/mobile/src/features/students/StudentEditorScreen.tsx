@@ -73,11 +73,9 @@ function StudentEditor({ student }: { student: StudentRow | undefined }): ReactE
 
   const deleteStudent = async (row: StudentRow): Promise<void> => {
     const name = formatStudentName(row);
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('students.deletion.title', { name }),
       message: t('students.deletion.message'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     disableDiscardGuard();

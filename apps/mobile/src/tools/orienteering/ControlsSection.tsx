@@ -41,11 +41,9 @@ export function ControlsSection({ setup, onChange }: SetupSectionProps): ReactEl
     );
 
   const confirmDeletion = async ({ id, code }: CourseControl): Promise<void> => {
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('orienteering.controls.deleteTitle', { code }),
       message: t('orienteering.controls.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) onChange(removeControl(setup, id));
   };

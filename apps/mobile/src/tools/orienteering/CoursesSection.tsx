@@ -113,11 +113,9 @@ function CourseSheet({ course, controls, onSave, onDelete }: CourseSheetProps): 
     onSave({ name, controlIds });
   };
   const confirmDeletion = async (): Promise<void> => {
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('orienteering.courses.deleteTitle', { name }),
       message: t('orienteering.courses.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     closeSheet();

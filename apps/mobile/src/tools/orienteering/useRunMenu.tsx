@@ -16,14 +16,12 @@ export function useRunMenu(
   const chooseCourse = useCourseChoice(editor.courses);
 
   const confirmDeletion = async (run: OrienteeringRun): Promise<void> => {
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('orienteering.card.deleteRunTitle'),
       message: t('orienteering.card.deleteRunMessage', {
         name: editor.participantName,
         course: run.courseName,
       }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (isConfirmed) editor.updateRuns((runs) => runs.filter(({ id }) => id !== run.id));
   };

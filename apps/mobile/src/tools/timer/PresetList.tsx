@@ -34,11 +34,9 @@ export function PresetList({ countdown, onSelect }: PresetListProps): ReactEleme
   };
 
   const deletePreset = async (preset: TimerPresetRow): Promise<void> => {
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('timer.deletePresetTitle'),
       message: t('timer.deletePresetMessage', { preset: formatPreset(preset) }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     syncEngine.writeRows([{ table: 'timerPreset', row: { ...preset, deleted: true } }]);

@@ -71,11 +71,9 @@ export function useTournamentMenu(
   };
 
   const restart = async (): Promise<void> => {
-    const isConfirmed = await sheets.confirm({
+    const isConfirmed = await sheets.confirmDeletion({
       title: t('tournament.restartTitle'),
       message: t('tournament.restartMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     writer.deleteTournament();
