@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/ErrorScreens';
 import { StudentGrid, StudentTile } from '@/components/studentGrid';
-import { Button, Column, navigateBack, Text } from '@/components/ui';
-import { UndoButton } from '@/components/UndoButton';
+import { Column, Text } from '@/components/ui';
+import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { RosterScreen } from '@/features/students/RosterScreen';
 import { useToday } from '@/hooks/useClockValue';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
@@ -47,12 +47,7 @@ function RollCall({ date }: { date: string }): ReactElement {
       overline={`${classRow.name} · ${formatDate(date, 'weekday')}`}
       isWide
       isScrollable={false}
-      footer={
-        <>
-          <UndoButton scopeId={scopeId} />
-          <Button fill icon="check" label={t('common.done')} onPress={navigateBack} />
-        </>
-      }
+      footer={<UndoDoneFooter scopeId={scopeId} />}
     >
       <Column gap="none">
         <Text variant="value" aria-live="polite">

@@ -3,8 +3,8 @@ import { ABILITY_LEVELS, formatStudentName } from '@chalkline/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { LevelPicker } from '@/components/LevelPicker';
-import { Button, ListCard, navigateBack, Row, Text } from '@/components/ui';
-import { UndoButton } from '@/components/UndoButton';
+import { ListCard, Row, Text } from '@/components/ui';
+import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { useToday } from '@/hooks/useClockValue';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
 import { useLocale } from '@/hooks/useLocale';
@@ -23,12 +23,7 @@ export function AbilitiesScreen(): ReactElement {
   return (
     <RosterScreen
       title={t('students.abilities.title')}
-      footer={
-        <>
-          <UndoButton scopeId={scopeId} />
-          <Button fill icon="check" label={t('common.done')} onPress={navigateBack} />
-        </>
-      }
+      footer={<UndoDoneFooter scopeId={scopeId} />}
     >
       <Text variant="caption" color="textSecondary">
         {t('students.abilityHint')}

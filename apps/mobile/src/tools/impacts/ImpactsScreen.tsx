@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { TextInputSheet, useSheets } from '@/components/sheets';
 import { useToast } from '@/components/ToastHost';
 import { IconButton } from '@/components/ui';
+import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { useLocale } from '@/hooks/useLocale';
 import type { RosterEntry } from '@/hooks/useRoster';
 import { ToolScreen, useStudentResult, useToolWriter } from '../shared';
 import {
-  MarkingFooter,
   NobodyPresent,
   StudentSelector,
   useSelectedStudent,
@@ -85,7 +85,7 @@ export function ImpactsScreen({ context }: ImpactsScreenProps): ReactElement {
       title={getImpactsTitle(settings, locale)}
       isScrollable={false}
       actions={<IconButton icon="pencil-outline" label={t('impacts.drill')} onPress={editTitle} />}
-      footer={<MarkingFooter instanceId={context.instanceId} />}
+      footer={<UndoDoneFooter scopeId={context.instanceId} />}
     >
       {entry ? (
         <>

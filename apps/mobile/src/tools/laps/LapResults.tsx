@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useSheets } from '@/components/sheets';
 import {
   Avatar,
-  Button,
   EmptyState,
   IconButton,
   ListCard,
@@ -12,7 +11,7 @@ import {
   navigateBack,
   Row,
 } from '@/components/ui';
-import { UndoButton } from '@/components/UndoButton';
+import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { useLocale } from '@/hooks/useLocale';
 import { ToolScreen, useInstanceResults } from '../shared';
 import type { InstanceOf, ToolContext } from '../types';
@@ -65,12 +64,7 @@ export function LapResults({
           <IconButton icon="tune-variant" label={t('tools.settings')} onPress={onEditSettings} />
         )
       }
-      footer={
-        <>
-          <UndoButton scopeId={context.instanceId} />
-          <Button fill icon="check" label={t('common.done')} onPress={onClose} />
-        </>
-      }
+      footer={<UndoDoneFooter scopeId={context.instanceId} onDone={onClose} />}
     >
       {entries.length === 0 ? (
         <EmptyState

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { Button, IconButton, navigateBack } from '@/components/ui';
-import { UndoButton } from '@/components/UndoButton';
+import { IconButton } from '@/components/ui';
+import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { useLocale } from '@/hooks/useLocale';
 import { ToolScreen, useToolClock } from '../shared';
 import type { InstanceOf, ToolContext } from '../types';
@@ -50,12 +50,7 @@ export function OrienteeringScreen({
       actions={
         <IconButton icon="tune-variant" label={t('tools.settings')} onPress={openSettings} />
       }
-      footer={
-        <>
-          <UndoButton scopeId={context.instanceId} />
-          <Button fill icon="check" label={t('common.done')} onPress={navigateBack} />
-        </>
-      }
+      footer={<UndoDoneFooter scopeId={context.instanceId} />}
     >
       <OrienteeringRanking context={context} />
     </ToolScreen>

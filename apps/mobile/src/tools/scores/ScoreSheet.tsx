@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { ValueEntryList, type ValueEntry } from '@/components/keypad';
 import { RankingRow } from '@/components/RankingRow';
 import {
-  Button,
   ChipGroup,
   EmptyState,
   IconButton,
@@ -10,7 +9,7 @@ import {
   navigateBack,
   SegmentedControl,
 } from '@/components/ui';
-import { UndoButton } from '@/components/UndoButton';
+import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { useLocale } from '@/hooks/useLocale';
 import {
   BibIcon,
@@ -78,12 +77,7 @@ export function ScoreSheet({ context, settings, onEditSettings }: ScoreSheetProp
     navigateBack();
   };
 
-  const footer = (
-    <>
-      <UndoButton scopeId={context.instanceId} />
-      <Button fill icon="check" label={t('common.done')} onPress={leave} />
-    </>
-  );
+  const footer = <UndoDoneFooter scopeId={context.instanceId} onDone={leave} />;
   const availableEntries = entries.filter((entry) => !entry.unavailableLabel);
 
   return (

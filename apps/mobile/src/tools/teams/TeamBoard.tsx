@@ -3,8 +3,8 @@ import { MAX_TEAM_COUNT, MIN_TEAM_COUNT } from '@chalkline/domain';
 import { useRef, useState, type ComponentRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSheets } from '@/components/sheets';
-import { Button, Field, IconButton, navigateBack, Text } from '@/components/ui';
-import { UndoButton } from '@/components/UndoButton';
+import { Field, IconButton, Text } from '@/components/ui';
+import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
 import {
@@ -137,10 +137,7 @@ export function TeamBoard({ context, settings }: TeamBoardProps): ReactElement {
       onCancel={() => setSelectedId(null)}
     />
   ) : (
-    <>
-      <UndoButton scopeId={context.instanceId} />
-      <Button fill icon="check" label={t('common.done')} onPress={navigateBack} />
-    </>
+    <UndoDoneFooter scopeId={context.instanceId} />
   );
 
   return (

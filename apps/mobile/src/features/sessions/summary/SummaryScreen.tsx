@@ -1,15 +1,8 @@
 import { ENGAGED_LEVEL } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/ErrorScreens';
-import {
-  Button,
-  IconButton,
-  ListCard,
-  navigateBack,
-  Screen,
-  SegmentedControl,
-} from '@/components/ui';
-import { UndoButton } from '@/components/UndoButton';
+import { Button, IconButton, ListCard, Screen, SegmentedControl } from '@/components/ui';
+import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { NoStudentsState } from '@/features/students/NoStudentsState';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
@@ -87,12 +80,7 @@ function SummaryContent({ context }: { context: SessionContext }): ReactElement 
           onPress={() => openExportMenu(buildSummaryReport(context, store.getState(), locale))}
         />
       }
-      footer={
-        <>
-          <UndoButton scopeId={scopeId} />
-          <Button fill icon="check" label={t('common.done')} onPress={navigateBack} />
-        </>
-      }
+      footer={<UndoDoneFooter scopeId={scopeId} />}
     >
       <SegmentedControl
         label={t('summary.view')}

@@ -2,11 +2,11 @@ import type { ResultOf, ResultTool } from '@chalkline/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import type { MenuItem } from '@/components/sheets';
 import { SegmentedControl } from '@/components/ui';
+import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { useLocale } from '@/hooks/useLocale';
 import type { RosterEntry } from '@/hooks/useRoster';
 import type { ToolContext } from '../../types';
 import { ToolScreen } from '../ToolScreen';
-import { MarkingFooter } from './MarkingFooter';
 import { ScrollArea } from './ScrollArea';
 import { NobodyPresent, StudentSelector, useSelectedStudent } from './StudentSelector';
 
@@ -49,7 +49,7 @@ export function MarkingScreen<Tool extends ResultTool>({
       {...screenProps}
       isScrollable={false}
       isWide={view === 'table'}
-      footer={<MarkingFooter instanceId={context.instanceId} />}
+      footer={<UndoDoneFooter scopeId={context.instanceId} />}
     >
       <SegmentedControl
         label={t('marking.view')}

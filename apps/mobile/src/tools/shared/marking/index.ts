@@ -1,7 +1,6 @@
 export { ClassTable } from './ClassTable';
 export { ItemPager } from './ItemPager';
 export { LabelListEditor } from './LabelListEditor';
-export { MarkingFooter } from './MarkingFooter';
 export { MarkingScreen } from './MarkingScreen';
 export { buildRosterTable } from './rosterTable';
 export { ScrollArea } from './ScrollArea';
