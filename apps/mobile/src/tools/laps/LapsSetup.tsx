@@ -1,8 +1,7 @@
 import { MAX_LAP_COUNT } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { SoundBanner, SoundCheckRow } from '@/components/clock';
-import { KeypadSheet } from '@/components/keypad';
-import { useSheets } from '@/components/sheets';
+import { KeypadStepper } from '@/components/keypad';
 import { ParticipantPicker } from '@/components/studentGrid';
 import { Banner, Button, ListCard, Stepper } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -37,7 +36,6 @@ interface LapsSetupProps {
 
 export function LapsSetup({ context, clock, onClose }: LapsSetupProps): ReactElement {
   const { t, formatNumber } = useLocale();
-  const sheets = useSheets();
   const dispatch = useAppDispatch();
   const writer = useToolWriter(context);
   const results = [...useInstanceResults(context.instanceId, 'lap').values()];
@@ -85,27 +83,17 @@ export function LapsSetup({ context, clock, onClose }: LapsSetupProps): ReactEle
     >
       {!hasStarted && <SoundBanner clock={clock} />}
       <ListCard>
-        <Stepper
+        <KeypadStepper
           {...DISTANCE_RANGE_M}
           label={t('laps.setup.distance')}
           value={settings.lapDistanceM}
           step={DISTANCE_STEP_M}
           formatValue={(value) => t('laps.metres', { value: formatNumber(value) })}
           onChange={(lapDistanceM) => updateSettings({ lapDistanceM })}
-          onValuePress={() =>
-            sheets.open(
-              <KeypadSheet
-                {...DISTANCE_RANGE_M}
-                title={t('laps.setup.distance')}
-                mode="decimal"
-                unit="m"
-                initialValue={settings.lapDistanceM}
-                onSave={(lapDistanceM) => updateSettings({ lapDistanceM })}
-              />,
-            )
-          }
+          mode="decimal"
+          unit="m"
         />
-        <Stepper
+        <KeypadStepper
           {...MAS_PERCENT_RANGE}
           label={t('laps.setup.target')}
           hint={t('laps.setup.targetHint')}
@@ -113,18 +101,8 @@ export function LapsSetup({ context, clock, onClose }: LapsSetupProps): ReactEle
           step={MAS_PERCENT_STEP}
           formatValue={(value) => t('laps.percent', { value })}
           onChange={(masPercent) => updateSettings({ masPercent })}
-          onValuePress={() =>
-            sheets.open(
-              <KeypadSheet
-                {...MAS_PERCENT_RANGE}
-                title={t('laps.setup.target')}
-                mode="integer"
-                unit="%"
-                initialValue={settings.masPercent}
-                onSave={(masPercent) => updateSettings({ masPercent })}
-              />,
-            )
-          }
+          mode="integer"
+          unit="%"
         />
         <Stepper
           label={t('laps.setup.lapCount')}

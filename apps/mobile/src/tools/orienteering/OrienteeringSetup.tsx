@@ -1,8 +1,7 @@
 import { resolveCourses } from '@chalkline/domain';
 import type { ReactElement } from 'react';
 import { SoundBanner, SoundCheckRow } from '@/components/clock';
-import { KeypadSheet } from '@/components/keypad';
-import { useSheets } from '@/components/sheets';
+import { KeypadStepper } from '@/components/keypad';
 import { ParticipantPicker } from '@/components/studentGrid';
 import {
   Banner,
@@ -11,7 +10,6 @@ import {
   ListCard,
   SectionHeader,
   SegmentedControl,
-  Stepper,
   Text,
 } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
@@ -55,7 +53,6 @@ export function OrienteeringSetup({
   onClose,
 }: OrienteeringSetupProps): ReactElement {
   const { t } = useLocale();
-  const sheets = useSheets();
   const { generateId } = useServices();
   const writer = useToolWriter(context);
   const teamSelection = useTeamSetSelection(context.classRow.id);
@@ -156,7 +153,7 @@ export function OrienteeringSetup({
             }
           />
         )}
-        <Stepper
+        <KeypadStepper
           {...TIME_LIMIT_RANGE_MIN}
           label={t('orienteering.setup.timeLimit')}
           hint={t('orienteering.setup.timeLimitHint')}
@@ -166,18 +163,8 @@ export function OrienteeringSetup({
             count === 0 ? t('orienteering.setup.noTimeLimit') : t('orienteering.minutes', { count })
           }
           onChange={setTimeLimit}
-          onValuePress={() =>
-            sheets.open(
-              <KeypadSheet
-                {...TIME_LIMIT_RANGE_MIN}
-                title={t('orienteering.setup.timeLimit')}
-                mode="integer"
-                unit="min"
-                initialValue={timeLimitMin}
-                onSave={setTimeLimit}
-              />,
-            )
-          }
+          mode="integer"
+          unit="min"
         />
         {!hasStarted && (
           <SoundCheckRow kinds={timeLimitMin > 0 ? ['start', 'timeLimit'] : ['start']} />

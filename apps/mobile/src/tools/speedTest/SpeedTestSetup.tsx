@@ -6,10 +6,10 @@ import {
 } from '@chalkline/domain';
 import type { ReactElement } from 'react';
 import { SoundBanner, SoundCheckRow } from '@/components/clock';
-import { KeypadSheet } from '@/components/keypad';
+import { KeypadStepper } from '@/components/keypad';
 import { useSheets } from '@/components/sheets';
 import { ParticipantPicker } from '@/components/studentGrid';
-import { Avatar, Button, ListCard, ListRow, Stepper } from '@/components/ui';
+import { Avatar, Button, ListCard, ListRow } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent } from '@/hooks/useRoster';
 import { ToolScreen } from '../shared';
@@ -83,7 +83,7 @@ export function SpeedTestSetup({
             onPress={() => sheets.open(<BeepScheduleSheet protocol={protocol} />)}
           />
         ) : (
-          <Stepper
+          <KeypadStepper
             {...LAP_DISTANCE_RANGE_M}
             label={t('speedTest.lapDistance')}
             hint={t('speedTest.lapDistanceHint')}
@@ -91,18 +91,8 @@ export function SpeedTestSetup({
             step={10}
             formatValue={(value) => formatDistance(value, locale)}
             onChange={setLapDistance}
-            onValuePress={() =>
-              sheets.open(
-                <KeypadSheet
-                  {...LAP_DISTANCE_RANGE_M}
-                  title={t('speedTest.lapDistance')}
-                  mode="integer"
-                  unit={t('speedTest.units.metres')}
-                  initialValue={lapDistanceM}
-                  onSave={setLapDistance}
-                />,
-              )
-            }
+            mode="integer"
+            unit={t('speedTest.units.metres')}
           />
         )}
         <ParticipantPicker

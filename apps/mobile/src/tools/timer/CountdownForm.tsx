@@ -1,9 +1,8 @@
 import { COUNTDOWN_LIMITS, getCountdownDurationS, isValidCountdown } from '@chalkline/domain';
 import type { ReactElement } from 'react';
 import { SoundCheckRow } from '@/components/clock';
-import { KeypadSheet } from '@/components/keypad';
-import { useSheets } from '@/components/sheets';
-import { Avatar, Banner, ListCard, ListRow, Stepper, Toggle } from '@/components/ui';
+import { KeypadStepper } from '@/components/keypad';
+import { Avatar, Banner, ListCard, ListRow, Toggle } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { PresetList } from './PresetList';
 import type { TimerSettings } from './timerSettings';
@@ -22,7 +21,6 @@ interface CountdownFormProps {
 
 export function CountdownForm({ settings, onChange }: CountdownFormProps): ReactElement {
   const { t, formatDuration } = useLocale();
-  const sheets = useSheets();
   const isValid = isValidCountdown(settings);
   return (
     <>
@@ -32,7 +30,7 @@ export function CountdownForm({ settings, onChange }: CountdownFormProps): React
           const setValue = (value: number): void =>
             onChange({ ...settings, [name]: Math.round(value) });
           return (
-            <Stepper
+            <KeypadStepper
               key={name}
               label={label}
               value={settings[name]}
@@ -41,18 +39,7 @@ export function CountdownForm({ settings, onChange }: CountdownFormProps): React
               step={step}
               formatValue={isTime ? formatDuration : String}
               onChange={setValue}
-              onValuePress={() =>
-                sheets.open(
-                  <KeypadSheet
-                    title={label}
-                    mode={isTime ? 'time' : 'integer'}
-                    initialValue={settings[name]}
-                    min={min}
-                    max={max}
-                    onSave={setValue}
-                  />,
-                )
-              }
+              mode={isTime ? 'time' : 'integer'}
             />
           );
         })}
