@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { FormSheet, useCloseSheet } from '@/components/sheets';
-import { Field, FormTextField, SegmentedControl } from '@/components/ui';
+import { FormTextField, SegmentedField } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { listEngagementOptions } from './engagement';
 
@@ -35,18 +35,16 @@ export function FeedbackSheet({ title, feedback, onSave }: FeedbackSheetProps): 
   });
   return (
     <FormSheet title={title} isDirty={formState.isDirty} onSubmit={saveFeedback}>
-      <Field label={t('summary.engagement')}>
-        <SegmentedControl
-          label={t('summary.engagement')}
-          options={listEngagementOptions(locale).map(({ level, label }) => ({
-            value: level,
-            label: String(level),
-            description: label,
-          }))}
-          value={levelField.value}
-          onChange={levelField.onChange}
-        />
-      </Field>
+      <SegmentedField
+        label={t('summary.engagement')}
+        options={listEngagementOptions(locale).map(({ level, label }) => ({
+          value: level,
+          label: String(level),
+          description: label,
+        }))}
+        value={levelField.value}
+        onChange={levelField.onChange}
+      />
       <FormTextField
         multiline
         control={control}

@@ -4,7 +4,7 @@ import { createThemedStyles, radius, sizes, spacing } from '@/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   /** Read by screen readers. */
   label: string;
   options: readonly { value: Value; label: string; description?: string }[];

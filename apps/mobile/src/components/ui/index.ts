@@ -16,6 +16,7 @@ export { Screen, ScreenAccessoryContext, type ScreenProps } from './Screen';
 export { navigateBack } from './ScreenHeader';
 export { SectionHeader } from './SectionHeader';
 export { SegmentedControl } from './SegmentedControl';
+export { SegmentedField } from './SegmentedField';
 export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';

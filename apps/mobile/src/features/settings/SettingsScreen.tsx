@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSheets } from '@/components/sheets';
-import { Avatar, Field, ListCard, ListRow, Screen, SegmentedControl, Text } from '@/components/ui';
+import { Avatar, ListCard, ListRow, Screen, SegmentedField, Text } from '@/components/ui';
 import { AccountDeletionSheet } from '@/features/auth/AccountDeletionSheet';
 import { PasswordChangeSheet } from '@/features/auth/PasswordChangeSheet';
 import { useSignOut } from '@/features/auth/useSignOut';
@@ -24,22 +24,19 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen isTab title={t('settings.title')} overline={credentials?.teacher.displayName}>
       <SyncStatusCard onReview={() => router.push('/sync')} />
-      <Field label={t('settings.theme')} hint={t('settings.themeHint')}>
-        <SegmentedControl
-          label={t('settings.theme')}
-          options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
-          value={preferences.theme}
-          onChange={(theme) => dispatch(preferencesChanged({ theme }))}
-        />
-      </Field>
-      <Field label={t('settings.language')}>
-        <SegmentedControl
-          label={t('settings.language')}
-          options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
-          value={preferences.language}
-          onChange={(language) => dispatch(preferencesChanged({ language }))}
-        />
-      </Field>
+      <SegmentedField
+        label={t('settings.theme')}
+        hint={t('settings.themeHint')}
+        options={THEMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+        value={preferences.theme}
+        onChange={(theme) => dispatch(preferencesChanged({ theme }))}
+      />
+      <SegmentedField
+        label={t('settings.language')}
+        options={LANGUAGES.map((value) => ({ value, label: t(`settings.languages.${value}`) }))}
+        value={preferences.language}
+        onChange={(language) => dispatch(preferencesChanged({ language }))}
+      />
       {credentials && <DataExportCard token={credentials.token} />}
       {credentials && <AccountCard {...credentials} />}
       <Text variant="caption" color="textSecondary" align="center">

@@ -1,7 +1,7 @@
 import { ABILITY_LEVELS } from '@chalkline/domain';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { Field, FormTextField, SegmentedControl } from '@/components/ui';
+import { FormTextField, SegmentedField } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import type { StudentFields, StudentValues } from './studentSchema';
 
@@ -43,17 +43,15 @@ export function StudentFormFields({
         autoCorrect={false}
         maxLength={1}
       />
-      <Field label={t('students.sex')}>
-        <SegmentedControl
-          label={t('students.sex')}
-          options={SEXES.map((value) => ({
-            value,
-            label: t(`students.sexes.${value ?? 'unset'}`),
-          }))}
-          value={sexField.value}
-          onChange={sexField.onChange}
-        />
-      </Field>
+      <SegmentedField
+        label={t('students.sex')}
+        options={SEXES.map((value) => ({
+          value,
+          label: t(`students.sexes.${value ?? 'unset'}`),
+        }))}
+        value={sexField.value}
+        onChange={sexField.onChange}
+      />
       <FormTextField
         control={control}
         name="birthYear"
@@ -61,14 +59,13 @@ export function StudentFormFields({
         inputMode="numeric"
         maxLength={4}
       />
-      <Field label={t('students.ability')} hint={t('students.abilityHint')}>
-        <SegmentedControl
-          label={t('students.ability')}
-          options={ABILITY_LEVELS.map((value) => ({ value, label: String(value) }))}
-          value={abilityField.value}
-          onChange={abilityField.onChange}
-        />
-      </Field>
+      <SegmentedField
+        label={t('students.ability')}
+        hint={t('students.abilityHint')}
+        options={ABILITY_LEVELS.map((value) => ({ value, label: String(value) }))}
+        value={abilityField.value}
+        onChange={abilityField.onChange}
+      />
     </>
   );
 }

@@ -13,10 +13,9 @@ import {
   Button,
   Card,
   Column,
-  Field,
   ListRow,
   SectionHeader,
-  SegmentedControl,
+  SegmentedField,
   TextField,
 } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
@@ -123,21 +122,18 @@ export function ObservationSetup({ context, onDone }: ObservationSetupProps): Re
         placeholder={t('observation.newCriterionPlaceholder')}
         hasValues={(id) => results.some(({ payload }) => getMarkValue(payload.marks, id) !== null)}
       />
-      <Field
+      <SegmentedField
         label={t('observation.mode')}
         hint={isModeLocked ? t('observation.modeLocked') : undefined}
-      >
-        <SegmentedControl
-          label={t('observation.mode')}
-          options={(isModeLocked ? ([selectedMode] as const) : MODES).map((value) => ({
-            value,
-            label: t(`observation.modes.${value}`),
-            description: t(`observation.modeDescriptions.${value}`),
-          }))}
-          value={selectedMode}
-          onChange={setMode}
-        />
-      </Field>
+
+        options={(isModeLocked ? ([selectedMode] as const) : MODES).map((value) => ({
+          value,
+          label: t(`observation.modes.${value}`),
+          description: t(`observation.modeDescriptions.${value}`),
+        }))}
+        value={selectedMode}
+        onChange={setMode}
+      />
       <TextField
         label={t('observation.gridName')}
         placeholder={t('observation.gridNamePlaceholder')}

@@ -6,10 +6,10 @@ import { ParticipantPicker } from '@/components/studentGrid';
 import {
   Banner,
   Button,
-  Field,
   ListCard,
   SectionHeader,
   SegmentedControl,
+  SegmentedField,
   Text,
 } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
@@ -110,17 +110,14 @@ export function OrienteeringSetup({
       }
     >
       {!hasStarted && <SoundBanner clock={clock} />}
-      <Field
+      <SegmentedField
         label={t('orienteering.setup.mode')}
         hint={t(`orienteering.modeHints.${settings.mode}`)}
-      >
-        <SegmentedControl
-          label={t('orienteering.setup.mode')}
-          options={MODES.map((mode) => ({ value: mode, label: t(`orienteering.modes.${mode}`) }))}
-          value={settings.mode}
-          onChange={(mode) => updateSettings({ mode })}
-        />
-      </Field>
+
+        options={MODES.map((mode) => ({ value: mode, label: t(`orienteering.modes.${mode}`) }))}
+        value={settings.mode}
+        onChange={(mode) => updateSettings({ mode })}
+      />
       <ControlsSection setup={setup} onChange={onChange} />
       {!hasStarted && <ReuseControlsButton context={context} setup={setup} onChange={onChange} />}
       {controls.length > 1 && <CoursesSection setup={setup} onChange={onChange} />}

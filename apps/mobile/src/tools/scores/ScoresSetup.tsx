@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import {
   Button,
   Column,
-  Field,
   ListCard,
   SegmentedControl,
+  SegmentedField,
   Stepper,
   TextField,
 } from '@/components/ui';
@@ -107,27 +107,23 @@ export function ScoresSetup({ context, onDone }: ScoresSetupProps): ReactElement
           value={settings.title}
           onChangeText={(title) => updateSettings({ title })}
         />
-        <Field label={t('scores.unit')}>
-          <SegmentedControl
-            label={t('scores.unit')}
-            options={UNITS.map((unit) => ({ value: unit, label: t(`scores.units.${unit}`) }))}
-            value={settings.unit}
-            onChange={(unit) =>
-              updateSettings({ unit, direction: unit === 'seconds' ? 'lower' : 'higher' })
-            }
-          />
-        </Field>
-        <Field label={t('scores.direction')}>
-          <SegmentedControl
-            label={t('scores.direction')}
-            options={DIRECTIONS.map((direction) => ({
-              value: direction,
-              label: t(`scores.directions.${direction}`),
-            }))}
-            value={settings.direction}
-            onChange={(direction) => updateSettings({ direction })}
-          />
-        </Field>
+        <SegmentedField
+          label={t('scores.unit')}
+          options={UNITS.map((unit) => ({ value: unit, label: t(`scores.units.${unit}`) }))}
+          value={settings.unit}
+          onChange={(unit) =>
+            updateSettings({ unit, direction: unit === 'seconds' ? 'lower' : 'higher' })
+          }
+        />
+        <SegmentedField
+          label={t('scores.direction')}
+          options={DIRECTIONS.map((direction) => ({
+            value: direction,
+            label: t(`scores.directions.${direction}`),
+          }))}
+          value={settings.direction}
+          onChange={(direction) => updateSettings({ direction })}
+        />
         <ListCard>
           <Stepper
             label={t('scores.attempts')}

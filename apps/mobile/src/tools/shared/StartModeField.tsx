@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Field, SegmentedControl } from '@/components/ui';
+import { SegmentedField } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 
 const START_MODES = ['mass', 'staggered'] as const;
@@ -14,17 +14,15 @@ interface StartModeFieldProps {
 export function StartModeField({ value, onChange }: StartModeFieldProps): ReactElement {
   const { t } = useLocale();
   return (
-    <Field label={t('tools.startMode.label')}>
-      <SegmentedControl
-        label={t('tools.startMode.label')}
-        options={START_MODES.map((startMode) => ({
-          value: startMode,
-          label: t(`tools.startMode.${startMode}`),
-          description: t(`tools.startMode.${startMode}Hint`),
-        }))}
-        value={value}
-        onChange={onChange}
-      />
-    </Field>
+    <SegmentedField
+      label={t('tools.startMode.label')}
+      options={START_MODES.map((startMode) => ({
+        value: startMode,
+        label: t(`tools.startMode.${startMode}`),
+        description: t(`tools.startMode.${startMode}Hint`),
+      }))}
+      value={value}
+      onChange={onChange}
+    />
   );
 }
