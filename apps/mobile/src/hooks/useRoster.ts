@@ -1,6 +1,7 @@
 import type { ExemptionRow, StudentRow } from '@chalkline/api';
 import { compareNames, formatStudentName, getAttendance, type Attendance } from '@chalkline/domain';
 import { useMemo } from 'react';
+import type { Locale } from '@/locales';
 import { useChildRows, useClassRows } from './useRows';
 
 export interface RosterEntry extends Attendance {
@@ -10,7 +11,7 @@ export interface RosterEntry extends Attendance {
 }
 
 /** Lists `students` in alphabetical order with their attendance on `date`. */
-export function buildRoster(
+function buildRoster(
   students: readonly StudentRow[],
   exemptions: readonly ExemptionRow[],
   date: string,
@@ -38,4 +39,21 @@ export function useRoster(classId: string, date: string): RosterEntry[] {
 
 export function filterPresent(roster: readonly RosterEntry[]): RosterEntry[] {
   return roster.filter((entry) => entry.status === 'present');
+}
+
+export function listStudentIds(roster: readonly RosterEntry[]): string[] {
+  return roster.map(({ student }) => student.id);
+}
+
+/** "Adam B., Chloé V." */
+export function joinNames(entries: readonly { name: string }[]): string {
+  return entries.map(({ name }) => name).join(', ');
+}
+
+/** "Adam B.", or "Adam B. · Excused" for a student who is not present. */
+export function formatNameWithStatus(
+  { name, status }: Pick<RosterEntry, 'name' | 'status'>,
+  { t }: Pick<Locale, 't'>,
+): string {
+  return status === 'present' ? name : `${name} · ${t(`common.attendance.${status}`)}`;
 }

@@ -2,7 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { Sheet, useCloseSheet, useSheets } from '@/components/sheets';
 import { Avatar, Button, Chip, ListRow, Row } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
+import {
+  filterPresent,
+  formatNameWithStatus,
+  listStudentIds,
+  type RosterEntry,
+} from '@/hooks/useRoster';
 
 interface ParticipantPickerProps {
   roster: readonly RosterEntry[];
@@ -46,7 +51,7 @@ function ParticipantSheet({
         ? selectedIds.filter((selectedId) => selectedId !== id)
         : [...selectedIds, id],
     );
-  const presentIds = filterPresent(roster).map((entry) => entry.student.id);
+  const presentIds = listStudentIds(filterPresent(roster));
   return (
     <Sheet
       title={t('tools.participants')}
@@ -76,7 +81,7 @@ function ParticipantSheet({
         {roster.map(({ student, name, status }) => (
           <Chip
             key={student.id}
-            label={status === 'present' ? name : `${name} · ${t(`common.attendance.${status}`)}`}
+            label={formatNameWithStatus({ name, status }, { t })}
             disabled={status !== 'present'}
             isSelected={selectedIds.includes(student.id)}
             onPress={() => toggle(student.id)}

@@ -8,7 +8,7 @@ import { Banner, Button, EmptyState, Field, ListCard, Stepper, Text } from '@/co
 import { UndoButton } from '@/components/UndoButton';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent } from '@/hooks/useRoster';
+import { filterPresent, listStudentIds } from '@/hooks/useRoster';
 import { undoStackCleared } from '@/state/undoSlice';
 import { spacing } from '@/theme';
 import {
@@ -50,7 +50,7 @@ export function GroupDraw({ context, modeControl }: GroupDrawProps): ReactElemen
   const settings = getDrawSettings(context);
   const { groupCount } = settings;
   const groups = instance ? buildGroupTeams(instance, locale) : [];
-  const presentIds = filterPresent(roster).map((entry) => entry.student.id);
+  const presentIds = listStudentIds(filterPresent(roster));
   const hasTooFewStudents = presentIds.length < groupCount;
   const isSaved = serializeMembers(groups) === serializeMembers(savedTeams);
   const groupedEntries = groups.flatMap((group) => getPresentMembers(group, roster));

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Banner, Button, SectionHeader } from '@/components/ui';
 import { UndoButton } from '@/components/UndoButton';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent } from '@/hooks/useRoster';
+import { filterPresent, listStudentIds } from '@/hooks/useRoster';
 import { StudentPills, ToolScreen, useToolWriter } from '../shared';
 import { DrawnName } from './DrawnName';
 import { getDrawSettings, type DrawContext } from './drawSettings';
@@ -35,7 +35,7 @@ export function StudentDraw({ context, modeControl }: StudentDrawProps): ReactEl
   const draw = (): void => {
     // A double tap would spend a student's turn without showing the name.
     if (isAnimating) return;
-    const candidateIds = candidates.map((entry) => entry.student.id);
+    const candidateIds = listStudentIds(candidates);
     recordDrawnIds(t('draw.undoDraw'), drawStudent(candidateIds, drawnIds));
     animation.start(shuffleItems(candidates.map((entry) => entry.name)));
   };

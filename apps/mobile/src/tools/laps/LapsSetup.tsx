@@ -6,7 +6,7 @@ import { ParticipantPicker } from '@/components/studentGrid';
 import { Banner, Button, ListCard, Stepper } from '@/components/ui';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent } from '@/hooks/useRoster';
+import { filterPresent, listStudentIds } from '@/hooks/useRoster';
 import { undoStackCleared } from '@/state/undoSlice';
 import {
   filterParticipants,
@@ -123,7 +123,7 @@ export function LapsSetup({ context, clock, onClose }: LapsSetupProps): ReactEle
       <ListCard>
         <ParticipantPicker
           roster={context.roster}
-          selectedIds={participants.map(({ student }) => student.id)}
+          selectedIds={listStudentIds(participants)}
           onChange={(ids) =>
             updateSettings({ participantIds: toParticipantIds(context.roster, ids) })
           }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Column, IconButton, ListCard, ListRow, SectionHeader, Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
-import type { RosterEntry } from '@/hooks/useRoster';
+import { joinNames, type RosterEntry } from '@/hooks/useRoster';
 import type { SessionContext } from '../types';
 import { formatLapSeconds, formatLapTime, type LapsSettings } from './lapFormat';
 import { useRunners } from './latestMas';
@@ -38,7 +38,7 @@ export function PaceTable({ context, settings, participants }: PaceTableProps): 
       />
       <ListCard>
         {groups.map(({ masKmh, students }) => {
-          const names = students.map((student) => student.name).join(', ');
+          const names = joinNames(students);
           const targetS = findLapTargetS({ ...settings, masKmh });
           if (masKmh === null || targetS === null) {
             const subtitle = `${names}\n${t('laps.paceTable.noMasHint')}`;

@@ -1,6 +1,7 @@
 import { findLapTargetS, type MasGroup } from '@chalkline/domain';
 import type { ReportCell, ReportColumn, ReportTable } from '@chalkline/reports';
 import type { ExportableReport } from '@/hooks/useReportExport';
+import { joinNames } from '@/hooks/useRoster';
 import { buildTableReport } from '../shared';
 import type { ReportSource } from '../types';
 import { formatLapTime, formatPace, type LapsSettings } from './lapFormat';
@@ -52,7 +53,7 @@ export function buildPaceReport(
       ],
       rows: groups.map(({ masKmh, students }) => [
         masKmh ?? t('laps.noMas'),
-        students.map((student) => student.name).join(', '),
+        joinNames(students),
         masKmh && (masKmh * settings.masPercent) / 100,
         ...lapNumbers.map((lapCount) => formatTarget(masKmh, settings.masPercent, lapCount)),
       ]),

@@ -8,17 +8,12 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useSheets } from '@/components/sheets';
 import { IconButton, ListCard } from '@/components/ui';
+import { UnavailableStudentRow } from '@/components/UnavailableStudentRow';
 import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
 import type { RosterEntry } from '@/hooks/useRoster';
 import { useInstanceResults, useStudentResult, useToolWriter } from '../shared';
-import {
-  ClassTable,
-  ItemPager,
-  MarkingScreen,
-  ScrollArea,
-  UnavailableStudentRow,
-} from '../shared/marking';
+import { ClassTable, ItemPager, MarkingScreen, ScrollArea } from '../shared/marking';
 import { MarkRow } from './MarkRow';
 import { formatMark, formatObservationScore, type ObservationContext } from './observationFormat';
 import { buildBlankSheet } from './observationReports';

@@ -10,6 +10,7 @@ import { Button, Column, IconButton } from '@/components/ui';
 import { UndoButton } from '@/components/UndoButton';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
+import { joinNames } from '@/hooks/useRoster';
 import { undoStackCleared } from '@/state/undoSlice';
 import { ToolScreen, useInstanceTeams, type ToolClock } from '../shared';
 import type { InstanceOf, ToolContext } from '../types';
@@ -45,9 +46,7 @@ export function LiveEvent({
 
   const finish = async (): Promise<void> => {
     const results = selectInstanceResults(store.getState(), instanceId);
-    const names = listUnfinishedParticipants(listStartedParticipants(results, roster))
-      .map(({ name }) => name)
-      .join(', ');
+    const names = joinNames(listUnfinishedParticipants(listStartedParticipants(results, roster)));
     const isConfirmed = await sheets.confirm({
       title: t('orienteering.run.finishTitle'),
       message: names

@@ -9,7 +9,7 @@ import {
   type ResultOf,
 } from '@chalkline/domain';
 import type { RowChange } from '@chalkline/sync';
-import type { RosterEntry } from '@/hooks/useRoster';
+import { listStudentIds, type RosterEntry } from '@/hooks/useRoster';
 import { filterParticipants, getPresentMembers, type ToolWriter } from '../shared';
 import type { InstanceOf } from '../types';
 import type { OrienteeringSettings } from './eventSetup';
@@ -54,7 +54,7 @@ export function listParticipants(
     }));
   }
   return teams.map((team) => {
-    const memberIds = getPresentMembers(team, roster).map(({ student }) => student.id);
+    const memberIds = listStudentIds(getPresentMembers(team, roster));
     const status = memberIds.length > 0 ? 'present' : 'absent';
     return { id: team.id, name: team.name, status, memberIds, team };
   });

@@ -7,7 +7,7 @@ import { useToast } from '@/components/ToastHost';
 import { IconButton, Text } from '@/components/ui';
 import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
+import { filterPresent, joinNames, type RosterEntry } from '@/hooks/useRoster';
 import type { RootState } from '@/store';
 import { useStudentResult } from '../shared';
 import { BeepScheduleSheet } from './BeepScheduleSheet';
@@ -68,7 +68,7 @@ export function ProgressiveRun(props: ProgressiveRunProps): ReactElement {
         onPress: () => void writer.discardTest(),
       },
     );
-    const names = runningStudents.map(({ name }) => name).join(', ');
+    const names = joinNames(runningStudents);
     sheets.openMenu({
       title: t('speedTest.finishTitle'),
       message: count > 0 ? t('speedTest.runningNames', { names }) : t('speedTest.everyoneStopped'),

@@ -11,7 +11,7 @@ import { useSheets } from '@/components/sheets';
 import { ParticipantPicker } from '@/components/studentGrid';
 import { Avatar, Button, ListCard, ListRow } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent } from '@/hooks/useRoster';
+import { filterPresent, listStudentIds } from '@/hooks/useRoster';
 import { ToolScreen } from '../shared';
 import { BeepScheduleSheet } from './BeepScheduleSheet';
 import { formatDistance } from './masFormat';
@@ -97,7 +97,7 @@ export function SpeedTestSetup({
         )}
         <ParticipantPicker
           roster={context.roster}
-          selectedIds={participants.map(({ student }) => student.id)}
+          selectedIds={listStudentIds(participants)}
           onChange={(studentIds) => onChange({ ...settings, studentIds })}
         />
         <SoundCheckRow kinds={isProgressive(protocol) ? PROGRESSIVE_SOUNDS : TIMED_RUN_SOUNDS} />

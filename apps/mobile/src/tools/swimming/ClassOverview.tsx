@@ -7,7 +7,7 @@ import { shallowEqual } from 'react-redux';
 import { Button, Column, Icon, ListCard, MetricCard, Row, Text, Touchable } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
-import type { RosterEntry } from '@/hooks/useRoster';
+import { formatNameWithStatus, type RosterEntry } from '@/hooks/useRoster';
 import { useChildRows } from '@/hooks/useRows';
 import { spacing } from '@/theme';
 import { getToolHref } from '../shared';
@@ -36,9 +36,7 @@ function SwimmerRow({ context, entry }: ClassOverviewProps & { entry: RosterEntr
   const locale = useLocale();
   const steps = useChildRows('swimStep', entry.student.id);
   const isPresent = entry.status === 'present';
-  const name = isPresent
-    ? entry.name
-    : `${entry.name} · ${locale.t(`common.attendance.${entry.status}`)}`;
+  const name = formatNameWithStatus(entry, locale);
   const openChecklist = (): void =>
     router.push(
       getToolHref(

@@ -11,7 +11,7 @@ import { StudentGrid, StudentTile } from '@/components/studentGrid';
 import { Button } from '@/components/ui';
 import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
+import { filterPresent, listStudentIds, type RosterEntry } from '@/hooks/useRoster';
 import type { RootState } from '@/store';
 import { ItemPager } from '../shared/marking';
 import type { SwimWriter } from './useSwimWriter';
@@ -121,12 +121,7 @@ export function ValidateEveryoneButton({ roster, stepNo, writer }: StepProps): R
       label={t('swimming.validateEveryone')}
       accessibilityLabel={t('swimming.validateEveryoneLabel')}
       disabled={isComplete}
-      onPress={() =>
-        writer.validateForStudents(
-          presentEntries.map(({ student }) => student.id),
-          stepNo,
-        )
-      }
+      onPress={() => writer.validateForStudents(listStudentIds(presentEntries), stepNo)}
     />
   );
 }

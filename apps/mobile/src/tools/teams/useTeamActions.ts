@@ -9,7 +9,7 @@ import {
 } from '@chalkline/domain';
 import { useToast } from '@/components/ToastHost';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
+import { filterPresent, joinNames, type RosterEntry } from '@/hooks/useRoster';
 import {
   BIB_COLORS,
   buildTeamChanges,
@@ -126,7 +126,7 @@ export function useTeamActions(context: TeamsContext, settings: TeamsSettings): 
         (current, { student }) => addMember(current, student, settings),
         lineups,
       );
-      recordLineups(entries.map((entry) => entry.name).join(', '), nextLineups);
+      recordLineups(joinNames(entries), nextLineups);
       const messages = entries.map(({ student, name }) => {
         const team = teams[nextLineups.findIndex((lineup) => lineup.includes(student))];
         return t('teams.joined', { name, team: team?.name });

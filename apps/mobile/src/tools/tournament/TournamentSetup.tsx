@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent } from '@/hooks/useRoster';
+import { filterPresent, listStudentIds } from '@/hooks/useRoster';
 import {
   copyTeams,
   formatGroupSize,
@@ -58,7 +58,7 @@ export function TournamentSetup({ context }: { context: TournamentContext }): Re
 
   const isIndividual = settings.mode === 'individual';
   const isRoundRobin = settings.format === 'roundRobin';
-  const presentIds = filterPresent(roster).map((entry) => entry.student.id);
+  const presentIds = listStudentIds(filterPresent(roster));
   const entries = roster.filter((entry) => !excludedIds.includes(entry.student.id));
   const teams = isIndividual
     ? buildStudentTeams(entries, context)

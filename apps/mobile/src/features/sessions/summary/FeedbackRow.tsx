@@ -8,7 +8,8 @@ import {
 } from '@/components/feedback';
 import { LevelPicker } from '@/components/LevelPicker';
 import { useSheets } from '@/components/sheets';
-import { Icon, ListRow, Row, Text, Touchable } from '@/components/ui';
+import { Icon, Row, Text, Touchable } from '@/components/ui';
+import { UnavailableStudentRow } from '@/components/UnavailableStudentRow';
 import { useLocale } from '@/hooks/useLocale';
 import type { RosterEntry } from '@/hooks/useRoster';
 import { spacing } from '@/theme';
@@ -26,19 +27,7 @@ export function FeedbackRow({ entry, feedback, recordFeedback }: FeedbackRowProp
   const sheets = useSheets();
   const { student, name, status } = entry;
 
-  if (status !== 'present') {
-    return (
-      <ListRow
-        title={name}
-        titleColor="textSecondary"
-        trailing={
-          <Text variant="caption" color="textSecondary">
-            {t(`common.attendance.${status}`)}
-          </Text>
-        }
-      />
-    );
-  }
+  if (status !== 'present') return <UnavailableStudentRow entry={entry} />;
 
   const saveFeedback = (value: Feedback): void => recordFeedback(name, [student.id], value);
   const levelLabel = feedback && getEngagementOption(feedback.level, locale).label;

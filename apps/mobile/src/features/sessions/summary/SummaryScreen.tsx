@@ -7,7 +7,7 @@ import { NoStudentsState } from '@/features/students/NoStudentsState';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
-import { filterPresent } from '@/hooks/useRoster';
+import { filterPresent, listStudentIds } from '@/hooks/useRoster';
 import { useChildRows } from '@/hooks/useRows';
 import { useVisitScopeId } from '@/hooks/useVisitScopeId';
 import { formatSessionLabel } from '@/tools/shared';
@@ -36,7 +36,7 @@ function SummaryContent({ context }: { context: SessionContext }): ReactElement 
   const results = useSessionFeedback(session.id);
   const instanceCount = useChildRows('toolInstance', session.id).length;
 
-  const presentIds = filterPresent(roster).map(({ student }) => student.id);
+  const presentIds = listStudentIds(filterPresent(roster));
   const unratedIds = presentIds.filter((id) => !results.has(id));
   const ratedCount = presentIds.length - unratedIds.length;
   const bulkTarget = ratedCount === 0 ? 'everyone' : 'remaining';

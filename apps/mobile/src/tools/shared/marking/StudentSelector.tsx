@@ -11,7 +11,7 @@ import { Sheet, useCloseSheet, useSheets } from '@/components/sheets';
 import { StudentGrid, StudentTile } from '@/components/studentGrid';
 import { Chip, EmptyState, IconButton, Row } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
+import { filterPresent, formatNameWithStatus, type RosterEntry } from '@/hooks/useRoster';
 import { sizes } from '@/theme';
 import type { ToolContext } from '../../types';
 import { useInstanceResults } from '../useInstanceResults';
@@ -120,9 +120,7 @@ export function StudentSelector<Tool extends ResultTool>(
             >
               <Chip
                 role="radio"
-                label={
-                  status === 'present' ? name : `${name} · ${t(`common.attendance.${status}`)}`
-                }
+                label={formatNameWithStatus({ name, status }, { t })}
                 disabled={status !== 'present'}
                 isSelected={student.id === selectedId}
                 onPress={() => onSelect(student.id)}

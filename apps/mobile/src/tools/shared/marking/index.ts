@@ -6,7 +6,6 @@ export { buildRosterTable } from './rosterTable';
 export { ScrollArea } from './ScrollArea';
 export { SetupScreen } from './SetupScreen';
 export { NobodyPresent, StudentSelector, useSelectedStudent } from './StudentSelector';
-export { UnavailableStudentRow } from './UnavailableStudentRow';
 export { useLabelList } from './useLabelList';
 export { useResultCorrection } from './useResultCorrection';
 export { useSettingsSaver } from './useSettingsSaver';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Icon, Row, Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
-import type { RosterEntry } from '@/hooks/useRoster';
+import { formatNameWithStatus, type RosterEntry } from '@/hooks/useRoster';
 import { createThemedStyles, radius, spacing } from '@/theme';
 
 interface StudentPillsProps {
@@ -24,7 +24,7 @@ export function StudentPills({
       {entries.map(({ student, name, status }) => {
         const isPresent = status === 'present';
         const isChecked = isPresent && checkedIds?.includes(student.id);
-        const text = isPresent ? name : `${name} · ${t(`common.attendance.${status}`)}`;
+        const text = formatNameWithStatus({ name, status }, { t });
         const presentColor = isChecked ? 'team' : 'text';
         return (
           <Row

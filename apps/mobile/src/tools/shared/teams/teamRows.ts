@@ -1,7 +1,7 @@
 import type { TeamRow } from '@chalkline/api';
 import { compareNames, deriveTeamId } from '@chalkline/domain';
 import { selectChildRows, type RowChange, type RowInput } from '@chalkline/sync';
-import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
+import { filterPresent, joinNames, type RosterEntry } from '@/hooks/useRoster';
 import { useChildRows } from '@/hooks/useRows';
 import type { RootState } from '@/store';
 import type { ToolContext } from '../../types';
@@ -83,7 +83,5 @@ export function formatMemberNames(
   team: Pick<TeamRow, 'studentIds'>,
   roster: readonly RosterEntry[],
 ): string {
-  return getPresentMembers(team, roster)
-    .map((entry) => entry.name)
-    .join(', ');
+  return joinNames(getPresentMembers(team, roster));
 }
