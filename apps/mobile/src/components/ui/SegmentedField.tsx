@@ -3,7 +3,7 @@ import { Field } from './Field';
 import { SegmentedControl, type SegmentedControlProps } from './SegmentedControl';
 
 /** A SegmentedControl under its visible label. */
-export function SegmentedField<Value>({
+export function SegmentedField<Value extends string | number | null>({
   hint,
   ...controlProps
 }: SegmentedControlProps<Value> & { hint?: string }): ReactElement {
