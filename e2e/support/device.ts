@@ -99,7 +99,7 @@ export class Device {
       .analyze();
     const seriousViolations = violations
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0]?.failureSummary} ${nodes[0]?.html.slice(-160)}`);
+      .map(({ id, nodes }) => `${id}: ${nodes[0]?.failureSummary} ${nodes[0]?.html}`);
     expect.soft(seriousViolations, `axe violations in ${name}`).toEqual([]);
   }
 }
