@@ -8,7 +8,7 @@ test('lap timing', async ({ openDevice }) => {
   await device.openClass();
   await device.tap(t('laps.name'));
   await device.captureScreenshot('laps-setup');
-  await device.getText(t('laps.noMas')).scrollIntoViewIfNeeded();
+  await device.getText(t('tools.noMas')).scrollIntoViewIfNeeded();
   await device.captureScreenshot('laps-pace-table');
 
   await startClock(device);

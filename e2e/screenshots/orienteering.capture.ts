@@ -58,7 +58,7 @@ test('orienteering on a set course', async ({ openDevice }) => {
   await device.captureScreenshot('orienteering-running');
   await openUnfinishedList(device, 4);
   await device.captureScreenshot('orienteering-unfinished');
-  await device.tap(t('orienteering.run.rankingTab'), 'radio');
+  await device.tap(t('tools.ranking'), 'radio');
   await device.captureScreenshot('orienteering-ranking');
   await device.tap(t('common.finish'));
   await device.captureScreenshot('orienteering-finish');

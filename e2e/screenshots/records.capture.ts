@@ -29,7 +29,7 @@ test('student folder', async ({ openDevice }) => {
   await device.openClass();
   await openStudentRecord(device, 'Adam B');
   await device.captureScreenshot('record');
-  await device.tap(new RegExp(t('records.excusedUntil', { date: '' })));
+  await device.tap(new RegExp(t('attendance.excusedUntil', { date: '' })));
   await device.captureScreenshot('record-exemptions');
   await device.tap(t('common.close'));
 

@@ -12,7 +12,7 @@ test('scores', async ({ openDevice }) => {
   await device.captureScreenshot('scores-setup');
 
   await device.tap(t('scores.begin'));
-  await device.tap(t('scores.rankingTab'), 'radio');
+  await device.tap(t('tools.ranking'), 'radio');
   await device.captureScreenshot('scores-ranking-empty');
 
   await device.tap(t('scores.enterTab', { entered: 0, total: 29 }), 'radio');
@@ -23,7 +23,7 @@ test('scores', async ({ openDevice }) => {
   await device.typeOnKeypad('3.7');
   await device.captureScreenshot('scores-entry');
 
-  await device.tap(t('scores.rankingTab'), 'radio');
+  await device.tap(t('tools.ranking'), 'radio');
   await device.captureScreenshot('scores-ranking');
   await device.tap(t('common.export.open'));
   await device.captureScreenshot('scores-export');

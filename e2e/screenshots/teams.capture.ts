@@ -92,7 +92,7 @@ test('team scores and a round-robin of teams', async ({ openDevice }) => {
     await device.tap(startsWith(t('common.keypad.next', { name: '' })));
   }
   await device.captureScreenshot('scores-team-entry');
-  await device.tap(t('scores.rankingTab'), 'radio');
+  await device.tap(t('tools.ranking'), 'radio');
   await device.captureScreenshot('scores-team-ranking');
   await device.tap(t('common.back'));
 

@@ -85,15 +85,11 @@ export function ExemptionSheet({ student, exemption }: ExemptionSheetProps): Rea
     >
       <Row align="flex-start">
         <Column fill>
-          <DateField
-            label={t('attendance.exemptions.from')}
-            value={fromField.value}
-            onChange={setFromDate}
-          />
+          <DateField label={t('common.fromDate')} value={fromField.value} onChange={setFromDate} />
         </Column>
         <Column fill>
           <DateField
-            label={t('attendance.exemptions.to')}
+            label={t('common.toDate')}
             value={toField.value}
             error={toState.error?.message}
             onChange={toField.onChange}

@@ -19,7 +19,7 @@ export function describeHistory(history: StudentHistory, { t, formatNumber }: Lo
   const masKmh = getLatestMas(history.masResults);
   const validated = countValidatedSteps(history.swimSteps);
   const parts = [
-    masKmh !== null && t('classCopy.mas', { value: formatNumber(masKmh, 1) }),
+    masKmh !== null && t('common.masSpeed', { value: formatNumber(masKmh, 1) }),
     validated > 0 && t('classCopy.swimming', { validated, total: SWIM_STEP_COUNT }),
   ];
   return parts.filter(Boolean).join(' · ') || t('classCopy.noHistory');

@@ -7,7 +7,7 @@ import { useLocale } from '@/hooks/useLocale';
 function TrendBadge({ changeKmh }: { changeKmh: number }): ReactElement {
   const { t, formatSigned } = useLocale();
   const roundedKmh = Math.round(changeKmh * 10) / 10;
-  const label = `${formatSigned(roundedKmh, 1)} ${t('records.masUnit')}`;
+  const label = `${formatSigned(roundedKmh, 1)} ${t('common.speedUnit')}`;
   if (roundedKmh > 0) return <Badge label={label} tone="success" icon="trending-up" />;
   return <Badge label={label} icon={roundedKmh < 0 ? 'trending-down' : 'trending-neutral'} />;
 }

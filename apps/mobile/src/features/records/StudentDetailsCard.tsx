@@ -54,8 +54,8 @@ function ExemptionSummaryRow({ student }: { student: StudentRow }): ReactElement
 
   const getTitle = (): string => {
     if (!exemption) return t('records.exemptions');
-    if (status === 'absent') return t('records.absentToday');
-    return t('records.excusedUntil', { date: formatDate(exemption.toDate, 'short') });
+    if (status === 'absent') return t('attendance.absentToday');
+    return t('attendance.excusedUntil', { date: formatDate(exemption.toDate, 'short') });
   };
 
   return (
@@ -81,7 +81,7 @@ interface StudentDetailsCardProps {
 export function StudentDetailsCard({ student, onEdit }: StudentDetailsCardProps): ReactElement {
   const { t } = useLocale();
   const details = [
-    student.sex && t(`records.sex.${student.sex}`),
+    student.sex && t(`students.sexes.${student.sex}`),
     student.birthYear && t('records.birthYear', { year: student.birthYear }),
   ].filter(Boolean);
   return (

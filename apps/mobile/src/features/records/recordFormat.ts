@@ -27,7 +27,7 @@ export function buildRecordMetrics(
     {
       label: t('records.mas'),
       value: masKmh === null ? '–' : formatNumber(masKmh, 1),
-      unit: t('records.masUnit'),
+      unit: t('common.speedUnit'),
       tone: masKmh === null ? 'neutral' : 'accent',
     },
     {

@@ -25,7 +25,7 @@ function buildMasChart(results: readonly ResultRow[], { t, formatDate }: Locale)
     value: result.payload.masKmh,
   }));
   if (points.length < 2) return [];
-  const title = `${t('records.masProgress')} (${t('records.masUnit')})`;
+  const title = `${t('records.masProgress')} (${t('common.speedUnit')})`;
   return [{ type: 'lineChart', title, points, fractionDigits: 1 }];
 }
 

@@ -37,7 +37,7 @@ export function useEnterMas(student: StudentRow): () => void {
         title={t('records.enterMas')}
         message={t('records.enterMasMessage', { name: formatStudentName(student) })}
         mode="decimal"
-        unit={t('records.masUnit')}
+        unit={t('common.speedUnit')}
         {...MANUAL_MAS_RANGE_KMH}
 
         onSave={saveMas}

@@ -29,7 +29,7 @@ export function InstanceListRow({
   const details = [
     formatDate(instance.createdAt, 'time'),
     resultCount > 0 && t('common.studentCount', { count: resultCount }),
-    isClockActive && t(isPaused ? 'sessions.recorded.paused' : 'sessions.recorded.running'),
+    isClockActive && t(isPaused ? 'clock.paused' : 'sessions.recorded.running'),
   ];
   return (
     <ListRow

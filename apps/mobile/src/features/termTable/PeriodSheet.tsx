@@ -61,11 +61,11 @@ export function PeriodSheet({
       </Row>
       <Row align="flex-start">
         <Column fill>
-          <DateField label={t('termTable.from')} value={fromDate} onChange={setFromDate} />
+          <DateField label={t('common.fromDate')} value={fromDate} onChange={setFromDate} />
         </Column>
         <Column fill>
           <DateField
-            label={t('termTable.to')}
+            label={t('common.toDate')}
             value={toDate}
             error={isValid ? undefined : t('termTable.invalidRange')}
             onChange={setToDate}

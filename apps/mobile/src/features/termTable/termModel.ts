@@ -66,7 +66,7 @@ function buildSummaryColumns({ t, formatNumber }: Locale): TermColumn[] {
   });
   const stepsUnit = t('termTable.stepsUnit', { total: SWIM_STEP_COUNT });
   return [
-    buildColumn('masKmh', t('records.mas'), t('records.masUnit'), 'accent', 1),
+    buildColumn('masKmh', t('records.mas'), t('common.speedUnit'), 'accent', 1),
     buildColumn('swimStepCount', t('records.swimming'), stepsUnit, 'info'),
     buildColumn(
       'engagement',

@@ -37,8 +37,6 @@ export const attendance = {
     weekCount_one: '{{count}} week',
     weekCount_other: '{{count}} weeks',
     formTitle: 'Exemption: {{name}}',
-    from: 'From',
-    to: 'To',
     duration: 'Duration',
     reason: 'Reason (optional)',
     reasonPlaceholder: 'Sprained ankle',

@@ -7,7 +7,6 @@ export const classCopy = {
   selectedCount: '{{selected}} of {{total}} selected',
   include: 'Copy {{name}}',
   alreadyCopied: 'Already in {{name}}',
-  mas: 'MAS {{value}} km/h',
   swimming: 'Swimming {{validated}}/{{total}}',
   noHistory: 'No MAS or swimming step yet',
   submit_one: 'Copy {{count}} student',

@@ -1,5 +1,4 @@
 export const marking = {
-  view: 'View',
   byStudent: 'By student',
   chooseStudent: 'Choose a student',
   previous: 'Previous',

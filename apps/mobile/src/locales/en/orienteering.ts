@@ -74,11 +74,8 @@ export const orienteering = {
     alreadyRun: 'Already run',
   },
   run: {
-    view: 'View',
     runnersTab: 'Runners',
     unfinishedTab: 'Still out · {{count}}',
-    rankingTab: 'Ranking',
-    tapToStart: 'Tap to start',
     out: 'Out',
     back: 'Back',
     limit: 'Limit {{time}}',
@@ -119,7 +116,6 @@ export const orienteering = {
     appliesToTeam: 'Changes apply to the whole team.',
   },
   report: {
-    team: 'Team',
     found: 'Found',
     time: 'Time',
     timeSeconds: 'Time (s)',

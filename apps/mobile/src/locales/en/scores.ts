@@ -15,9 +15,7 @@ export const scores = {
   attempt: 'Attempt {{number}}',
   bestValue: 'Best: {{value}}',
   begin: 'Enter scores',
-  view: 'View',
   enterTab: 'Enter · {{entered}} of {{total}}',
-  rankingTab: 'Ranking',
   noScoresTitle: 'No scores yet',
   noScoresMessage: 'The ranking updates as you enter them.',
 };

@@ -35,7 +35,6 @@ export const sessions = {
     title: 'Recorded',
     empty: 'Nothing yet. What you record with a tool is listed here.',
     running: 'Running',
-    paused: 'Paused',
     options: 'Options for {{title}}',
     open: 'Open',
     deleteTitle: 'Delete {{title}}?',

@@ -13,7 +13,6 @@ export const summary = {
   noteField: 'Achievement (optional)',
   notePlaceholder: 'Paced a partner to the end',
   addNote: 'Add a note',
-  view: 'View',
   feedbackTab: 'Feedback · {{rated}} of {{total}}',
   recordedTab: 'Recorded · {{total}}',
   setEngaged: { everyone: 'Set everyone to engaged', remaining: 'Set the others to engaged' },

@@ -1,7 +1,5 @@
 export const teams = {
   name: 'Teams',
-  presentCount_one: '{{count}} present',
-  presentCount_other: '{{count}} present',
   teamCount: 'Number of teams',
   tooFewStudents_one:
     'Only {{count}} student is present, too few for {{teamCount}} teams. Check the roll call.',

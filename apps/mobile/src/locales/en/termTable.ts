@@ -3,8 +3,6 @@ export const termTable = {
   allDates: 'All dates',
   dates: 'Dates',
   datesButton: 'Dates: {{period}}',
-  from: 'From',
-  to: 'To',
   lastWeeks: 'Last {{weekCount}} weeks',
   invalidRange: 'The end comes before the start.',
   apply: 'Show these dates',

@@ -19,4 +19,9 @@ export const tools = {
   participantCount: '{{selected}} of {{total}} present students',
   selectAll: 'Everyone',
   selectNone: 'No one',
+  noMas: 'No MAS',
+  lapCount_one: '{{count}} lap',
+  lapCount_other: '{{count}} laps',
+  tapToStart: 'Tap to start',
+  ranking: 'Ranking',
 };

@@ -20,7 +20,6 @@ export const tournament = {
   startRoundRobin_other: 'Create {{count}} matches',
   startChallenge: 'Open the ladder',
   progress: '{{played}} of {{total}} played',
-  view: 'View',
   views: { courts: 'Courts', matches: 'Matches', standings: 'Standings', ladder: 'Ladder' },
   court: 'Court {{number}}',
   noCourt: 'Extra match',

@@ -39,8 +39,6 @@ export const attendance: typeof en.attendance = {
     weekCount_one: '{{count}} semaine',
     weekCount_other: '{{count}} semaines',
     formTitle: 'Dispense : {{name}}',
-    from: 'Du',
-    to: 'Au',
     duration: 'Durée',
     reason: 'Motif (facultatif)',
     reasonPlaceholder: 'Entorse de la cheville',

@@ -9,7 +9,6 @@ export const classCopy: typeof en.classCopy = {
   selectedCount: 'Sélection : {{selected}} sur {{total}}',
   include: 'Copier {{name}}',
   alreadyCopied: 'Déjà en {{name}}',
-  mas: 'VMA {{value}} km/h',
   swimming: 'Natation {{validated}}/{{total}}',
   noHistory: 'Ni VMA ni étape de natation',
   submit_one: 'Copier {{count}} élève',

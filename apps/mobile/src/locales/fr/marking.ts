@@ -1,7 +1,6 @@
 import type * as en from '../en';
 
 export const marking: typeof en.marking = {
-  view: 'Affichage',
   byStudent: 'Par élève',
   chooseStudent: 'Choisir un élève',
   previous: 'Précédent',

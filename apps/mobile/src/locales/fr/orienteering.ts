@@ -77,11 +77,8 @@ export const orienteering: typeof en.orienteering = {
     alreadyRun: 'Déjà couru',
   },
   run: {
-    view: 'Affichage',
     runnersTab: 'Coureurs',
     unfinishedTab: 'En course · {{count}}',
-    rankingTab: 'Classement',
-    tapToStart: 'Au départ',
     out: 'En course',
     back: 'Rentré',
     limit: 'Limite {{time}}',
@@ -124,7 +121,6 @@ export const orienteering: typeof en.orienteering = {
     appliesToTeam: 'Les modifications valent pour toute l’équipe.',
   },
   report: {
-    team: 'Équipe',
     found: 'Trouvées',
     time: 'Temps',
     timeSeconds: 'Temps (s)',

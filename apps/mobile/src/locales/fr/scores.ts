@@ -17,9 +17,7 @@ export const scores: typeof en.scores = {
   attempt: 'Essai {{number}}',
   bestValue: 'Meilleur : {{value}}',
   begin: 'Saisir les scores',
-  view: 'Affichage',
   enterTab: 'Saisie · {{entered}} sur {{total}}',
-  rankingTab: 'Classement',
   noScoresTitle: 'Pas encore de score',
   noScoresMessage: 'Le classement se met à jour pendant la saisie.',
 };

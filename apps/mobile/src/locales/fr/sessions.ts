@@ -37,7 +37,6 @@ export const sessions: typeof en.sessions = {
     title: 'Relevés',
     empty: 'Rien pour l’instant. Ce que vous relevez avec un outil apparaît ici.',
     running: 'En cours',
-    paused: 'En pause',
     options: 'Options de {{title}}',
     open: 'Ouvrir',
     deleteTitle: 'Supprimer « {{title}} » ?',

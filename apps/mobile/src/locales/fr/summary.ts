@@ -15,7 +15,6 @@ export const summary: typeof en.summary = {
   noteField: 'Réussite (facultatif)',
   notePlaceholder: 'A emmené son binôme jusqu’au bout',
   addNote: 'Annoter',
-  view: 'Affichage',
   feedbackTab: 'Bilan · {{rated}} sur {{total}}',
   recordedTab: 'Relevés · {{total}}',
   setEngaged: { everyone: 'Mettre « Engagé » à tous', remaining: 'Mettre « Engagé » aux autres' },

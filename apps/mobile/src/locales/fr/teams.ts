@@ -2,8 +2,6 @@ import type * as en from '../en';
 
 export const teams: typeof en.teams = {
   name: 'Équipes',
-  presentCount_one: '{{count}} présent',
-  presentCount_other: '{{count}} présents',
   teamCount: 'Nombre d’équipes',
   tooFewStudents_one:
     '{{count}} élève présent : c’est trop peu pour {{teamCount}} équipes. Vérifiez l’appel.',

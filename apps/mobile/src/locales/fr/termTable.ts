@@ -5,8 +5,6 @@ export const termTable: typeof en.termTable = {
   allDates: 'Toute l’année',
   dates: 'Dates',
   datesButton: 'Dates : {{period}}',
-  from: 'Du',
-  to: 'Au',
   lastWeeks: '{{weekCount}} dernières semaines',
   invalidRange: 'La fin précède le début.',
   apply: 'Afficher cette période',

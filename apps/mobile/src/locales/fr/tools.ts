@@ -21,4 +21,9 @@ export const tools: typeof en.tools = {
   participantCount: '{{selected}} sur {{total}} élèves présents',
   selectAll: 'Tous',
   selectNone: 'Personne',
+  noMas: 'Sans VMA',
+  lapCount_one: '{{count}} tour',
+  lapCount_other: '{{count}} tours',
+  tapToStart: 'Au départ',
+  ranking: 'Classement',
 };

@@ -25,7 +25,6 @@ export const tournament: typeof en.tournament = {
   startRoundRobin_other: 'Créer {{count}} matchs',
   startChallenge: 'Lancer les défis',
   progress: 'Joués : {{played}} sur {{total}}',
-  view: 'Affichage',
   views: { courts: 'Terrains', matches: 'Matchs', standings: 'Classement', ladder: 'Classement' },
   court: 'Terrain {{number}}',
   noCourt: 'Match en plus',

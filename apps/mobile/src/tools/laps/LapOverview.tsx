@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { LineChart } from '@/components/LineChart';
 import { Card, Column, MetricCard, Row, Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
+import { formatDistance } from '../shared';
 import { buildLapChart } from './lapChart';
 import { formatIntensity, formatLapTime, getLapTone } from './lapFormat';
 
@@ -19,7 +20,7 @@ export function LapOverview({ payload }: { payload: LapPayload }): ReactElement 
         <MetricCard
           label={t('laps.results.total')}
           value={formatLapTime(totalS, payload, locale)}
-          caption={t('laps.metres', { value: locale.formatNumber(distanceM) })}
+          caption={formatDistance(distanceM, locale)}
         />
         <MetricCard
           label={t('laps.results.meanLap')}

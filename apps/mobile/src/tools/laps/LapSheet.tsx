@@ -41,8 +41,8 @@ export function LapSheet({ result }: { result: ResultOf<'lap'> }): ReactElement 
   const { payload } = currentResult;
   const { laps } = summarizeLaps(payload);
   const masText = payload.masKmh
-    ? t('laps.mas', { value: locale.formatNumber(payload.masKmh, 1) })
-    : t('laps.noMas');
+    ? t('common.masSpeed', { value: locale.formatNumber(payload.masKmh, 1) })
+    : t('tools.noMas');
 
   return (
     <Sheet title={name} message={`${formatPace(payload, locale)} · ${masText}`}>

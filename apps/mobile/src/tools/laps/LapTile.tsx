@@ -72,7 +72,7 @@ export function LapTile({ context, instance, entry }: LapTileProps): ReactElemen
     onPress: isFinished && openLaps ? openLaps : recordTap,
     onLongPress: openLaps,
   };
-  if (isWaiting) return <StudentTile {...tileProps} caption={t('laps.run.tapToStart')} />;
+  if (isWaiting) return <StudentTile {...tileProps} caption={t('tools.tapToStart')} />;
 
   const lastLapS = payload.lapTimesS.at(-1);
   if (lastLapS === undefined) {
@@ -82,7 +82,7 @@ export function LapTile({ context, instance, entry }: LapTileProps): ReactElemen
         {...tileProps}
         tone={result && 'info'}
         icon={targetS === null ? undefined : 'bullseye-arrow'}
-        caption={targetS === null ? t('laps.noMas') : formatLapTime(targetS, payload, locale)}
+        caption={targetS === null ? t('tools.noMas') : formatLapTime(targetS, payload, locale)}
       />
     );
   }

@@ -88,7 +88,7 @@ export function LapsSetup({ context, clock, onClose }: LapsSetupProps): ReactEle
           label={t('laps.setup.distance')}
           value={settings.lapDistanceM}
           step={DISTANCE_STEP_M}
-          formatValue={(value) => t('laps.metres', { value: formatNumber(value) })}
+          formatValue={(value) => t('common.metres', { value: formatNumber(value) })}
           onChange={(lapDistanceM) => updateSettings({ lapDistanceM })}
           mode="decimal"
           unit="m"

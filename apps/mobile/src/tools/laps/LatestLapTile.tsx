@@ -54,7 +54,7 @@ export function LatestLapTile({
   const targetText = comparison ? `/${formatLapTime(comparison.targetS, payload, locale)}` : '';
   const differenceText = comparison
     ? formatDifference(comparison, payload, locale)
-    : t('laps.noMas');
+    : t('tools.noMas');
   const lapNumberText = t(isLarge ? 'laps.lap' : 'laps.shortLap', {
     number: payload.lapTimesS.length,
   });

@@ -42,12 +42,12 @@ export function PaceTable({ context, settings, participants }: PaceTableProps): 
           const targetS = findLapTargetS({ ...settings, masKmh });
           if (masKmh === null || targetS === null) {
             const subtitle = `${names}\n${t('laps.paceTable.noMasHint')}`;
-            return <ListRow key="none" title={t('laps.noMas')} subtitle={subtitle} />;
+            return <ListRow key="none" title={t('tools.noMas')} subtitle={subtitle} />;
           }
           return (
             <ListRow
               key={masKmh}
-              title={t('laps.mas', { value: locale.formatNumber(masKmh, 1) })}
+              title={t('common.masSpeed', { value: locale.formatNumber(masKmh, 1) })}
               subtitle={names}
               trailing={
                 <Column gap="none" align="flex-end">

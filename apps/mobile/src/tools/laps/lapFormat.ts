@@ -3,6 +3,7 @@ import type { LapAnalysis, LapComparison, LapRating, LapSummary } from '@chalkli
 import type { IconName } from '@/components/ui';
 import type { Locale } from '@/locales';
 import type { Tone } from '@/theme';
+import { formatSpeed } from '../shared';
 
 export type LapsSettings = Schemas['LapsSettings'];
 export type Pace = Pick<LapsSettings, 'lapDistanceM' | 'masPercent'>;
@@ -54,7 +55,7 @@ export function formatLapTime(timeS: number, pace: Pace, locale: Locale): string
 
 /** "18.4 s" on a sprint lap, otherwise "101 s". */
 export function formatLapSeconds(timeS: number, pace: Pace, locale: Locale): string {
-  return locale.t('laps.seconds', { value: locale.formatNumber(timeS, getFractionDigits(pace)) });
+  return locale.t('common.seconds', { value: locale.formatNumber(timeS, getFractionDigits(pace)) });
 }
 
 /** "+8 s". Subtracts the rounded times, so that it agrees with the two that are shown beside it. */
@@ -69,11 +70,7 @@ export function formatDifference(
     roundTime(targetS + differenceS) - roundTime(targetS),
     fractionDigits,
   );
-  return locale.t('laps.seconds', { value });
-}
-
-function formatSpeed(speedKmh: number, locale: Locale): string {
-  return locale.t('laps.speed', { value: locale.formatNumber(speedKmh, 1) });
+  return locale.t('common.seconds', { value });
 }
 
 /** "92% MAS", or the speed of a student who has no MAS. */
@@ -89,7 +86,7 @@ export function formatLapSummary(
 ): string {
   const { t } = locale;
   if (!meanLap) return t('laps.results.noLaps');
-  const parts = [t('laps.lapCount', { count: laps.length }), formatIntensity(meanLap, locale)];
+  const parts = [t('tools.lapCount', { count: laps.length }), formatIntensity(meanLap, locale)];
   if (meanLap.comparison) {
     parts.push(t('laps.results.onTargetCount', { onTarget: onTargetCount, total: laps.length }));
   }

@@ -52,7 +52,7 @@ export function buildPaceReport(
         ...lapNumbers.map((number) => buildTimeColumn(t('laps.lap', { number }))),
       ],
       rows: groups.map(({ masKmh, students }) => [
-        masKmh ?? t('laps.noMas'),
+        masKmh ?? t('tools.noMas'),
         joinNames(students),
         masKmh && (masKmh * settings.masPercent) / 100,
         ...lapNumbers.map((lapCount) => formatTarget(masKmh, settings.masPercent, lapCount)),

@@ -45,7 +45,7 @@ export function OrienteeringScreen({
   return (
     <ToolScreen
       context={context}
-      title={t('orienteering.run.rankingTab')}
+      title={t('tools.ranking')}
       overline={`${context.classRow.name} · ${t(`orienteering.modes.${setup.settings.mode}`)}`}
       actions={
         <IconButton icon="tune-variant" label={t('tools.settings')} onPress={openSettings} />

@@ -74,7 +74,7 @@ export function ParticipantTile({
   };
 
   const getTileState = (): TileState => {
-    if (!result) return { caption: t('orienteering.run.tapToStart') };
+    if (!result) return { caption: t('tools.tapToStart') };
     const scoreText = formatScore(result.payload, locale);
     if (isOverdue) return { caption: t('orienteering.run.overdue'), tone: 'danger', icon: 'alarm' };
     if (unfinishedRun) return { caption: scoreText, tone: 'info', icon: 'run' };

@@ -59,14 +59,14 @@ export function RunStatusBar({
         {renderBadge()}
       </Row>
       <SegmentedControl
-        label={t('orienteering.run.view')}
+        label={t('common.view')}
         options={[
           { value: 'participants', label: t('orienteering.run.runnersTab') },
           {
             value: 'unfinished',
             label: t('orienteering.run.unfinishedTab', { count: unfinished.length }),
           },
-          { value: 'ranking', label: t('orienteering.run.rankingTab') },
+          { value: 'ranking', label: t('tools.ranking') },
         ]}
         value={view}
         onChange={onViewChange}

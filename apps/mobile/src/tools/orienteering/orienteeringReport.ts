@@ -22,7 +22,7 @@ function buildRankingTable(source: OrienteeringSource, target: 'print' | 'csv'):
     type: 'table',
     columns: [
       { label: t('common.rankColumn'), align: 'center' },
-      ...(hasTeams ? [{ label: t('orienteering.report.team') }] : []),
+      ...(hasTeams ? [{ label: t('savedTeams.team') }] : []),
       { label: t('common.student') },
       { label: t('orienteering.courses.title') },
       ...(hasPoints ? [{ label: t('orienteering.controls.points') }] : []),

@@ -102,7 +102,7 @@ export function ScoreSheet({ context, settings, onEditSettings }: ScoreSheetProp
       footer={view === 'ranking' && footer}
     >
       <SegmentedControl
-        label={t('scores.view')}
+        label={t('common.view')}
         options={[
           {
             value: 'entry',
@@ -111,7 +111,7 @@ export function ScoreSheet({ context, settings, onEditSettings }: ScoreSheetProp
               total: availableEntries.length,
             }),
           },
-          { value: 'ranking', label: t('scores.rankingTab') },
+          { value: 'ranking', label: t('tools.ranking') },
         ]}
         value={view}
         onChange={setView}

@@ -8,3 +8,4 @@ export { indexResultsByStudent, useInstanceResults, useStudentResult } from './u
 export { useToolWriter, type ToolWriter } from './useToolWriter';
 export { getToolHref } from './toolHref';
 export { useToolClock, type ToolClock } from './useToolClock';
+export { formatDistance, formatSpeed } from './unitFormat';

@@ -5,7 +5,7 @@ import { Sheet } from '@/components/sheets';
 import { Column, Divider, Row, Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { spacing } from '@/theme';
-import { formatSpeed } from './masFormat';
+import { formatSpeed } from '../shared';
 
 const COLUMNS = ['stage', 'start', 'speed', 'interval'] as const;
 
@@ -37,7 +37,7 @@ export function BeepScheduleSheet({ protocol }: { protocol: ProgressiveProtocol 
                 {formatSpeed(stage.speedKmh, locale)}
               </Text>
               <Text style={styles.cell}>
-                {t('speedTest.seconds', { value: formatNumber(stage.beepIntervalS, 2) })}
+                {t('common.seconds', { value: formatNumber(stage.beepIntervalS, 2) })}
               </Text>
             </Row>
           </Column>

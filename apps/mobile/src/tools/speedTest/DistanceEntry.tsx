@@ -7,8 +7,8 @@ import { Button, SegmentedControl } from '@/components/ui';
 import { UndoButton } from '@/components/UndoButton';
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
-import { ToolScreen, useInstanceResults } from '../shared';
-import { formatDistance, formatTestOverline } from './masFormat';
+import { formatDistance, ToolScreen, useInstanceResults } from '../shared';
+import { formatTestOverline } from './masFormat';
 import type { RunProps } from './RunScreen';
 import {
   filterListedStudents,
@@ -104,7 +104,7 @@ export function DistanceEntry({
   const buildEntry = ({ student, name, status }: RosterEntry): ValueEntry => {
     const payload = resultByStudentId.get(student.id)?.payload;
     const { total, laps, remainder } = getValues(student.id);
-    const lapsText = laps > 0 ? t('speedTest.lapCount', { count: laps }) : undefined;
+    const lapsText = laps > 0 ? t('tools.lapCount', { count: laps }) : undefined;
     const valueTexts = {
       total: total === null ? undefined : formatDistance(total, locale),
       laps: lapsText,

@@ -44,7 +44,7 @@ export function MasEditorSheet({ result }: { result: ResultOf<'mas'> }): ReactEl
         title={title}
         message={message}
         mode="decimal"
-        unit={t('speedTest.units.speed')}
+        unit={t('common.speedUnit')}
         initialValue={masKmh}
         onSave={(value) => savePayload({ protocol, masKmh: value, vo2max: calculateVo2max(value) })}
       />

@@ -9,10 +9,9 @@ import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent, joinNames, type RosterEntry } from '@/hooks/useRoster';
 import type { RootState } from '@/store';
-import { useStudentResult } from '../shared';
+import { formatSpeed, useStudentResult } from '../shared';
 import { BeepScheduleSheet } from './BeepScheduleSheet';
 import { MasChoiceSheet } from './MasChoiceSheet';
-import { formatSpeed } from './masFormat';
 import { RunScreen, type RunProps } from './RunScreen';
 import { filterListedStudents, isUnrated } from './speedTestSettings';
 import { StageCard } from './StageCard';
@@ -144,7 +143,7 @@ function RunnerTile({ context, settings, protocol, entry }: RunnerTileProps): Re
         masKmh={masKmh}
         onSelect={recordOutcome}
         actions={[
-          { label: t('speedTest.noMas'), onPress: () => recordOutcome('unrated') },
+          { label: t('tools.noMas'), onPress: () => recordOutcome('unrated') },
           { label: t('speedTest.stillRunning'), onPress: () => recordOutcome('running') },
         ]}
       />,
@@ -157,7 +156,7 @@ function RunnerTile({ context, settings, protocol, entry }: RunnerTileProps): Re
     );
   }
   if (isUnrated(settings, student.id)) {
-    return <StudentTile {...tileProps} tone="warning" caption={t('speedTest.noMas')} />;
+    return <StudentTile {...tileProps} tone="warning" caption={t('tools.noMas')} />;
   }
   return <StudentTile {...tileProps} onPress={stopStudent} />;
 }

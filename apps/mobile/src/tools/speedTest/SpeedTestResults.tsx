@@ -15,10 +15,10 @@ import {
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
 import { useChildRows } from '@/hooks/useRows';
-import { ToolScreen, useInstanceResults } from '../shared';
+import { formatSpeed, ToolScreen, useInstanceResults } from '../shared';
 import { MasChoiceSheet } from './MasChoiceSheet';
 import { MasEditorSheet } from './MasEditorSheet';
-import { formatMasDetail, formatSpeed, formatTestOverline } from './masFormat';
+import { formatMasDetail, formatTestOverline } from './masFormat';
 import { getMissingResultLabel, summarizeMas } from './speedTestReport';
 import {
   filterListedStudents,
@@ -62,7 +62,7 @@ export function SpeedTestResults({
         title={name}
         masKmh={result?.payload.masKmh}
         onSelect={saveOutcome}
-        actions={[{ label: t('speedTest.noMas'), onPress: () => saveOutcome('unrated') }]}
+        actions={[{ label: t('tools.noMas'), onPress: () => saveOutcome('unrated') }]}
       />,
     );
   };
@@ -98,13 +98,13 @@ export function SpeedTestResults({
         <MetricCard
           label={t('speedTest.average')}
           value={summary ? formatNumber(summary.averageKmh, 1) : '–'}
-          caption={t('speedTest.units.speed')}
+          caption={t('common.speedUnit')}
           color="accent"
         />
         <MetricCard
           label={t('speedTest.best')}
           value={summary ? formatNumber(summary.bestKmh, 1) : '–'}
-          caption={t('speedTest.units.speed')}
+          caption={t('common.speedUnit')}
         />
         <MetricCard
           label={t('speedTest.tested')}

@@ -12,9 +12,8 @@ import { ParticipantPicker } from '@/components/studentGrid';
 import { Avatar, Button, ListCard, ListRow } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent, listStudentIds } from '@/hooks/useRoster';
-import { ToolScreen } from '../shared';
+import { formatDistance, ToolScreen } from '../shared';
 import { BeepScheduleSheet } from './BeepScheduleSheet';
-import { formatDistance } from './masFormat';
 import { ProtocolPicker } from './ProtocolPicker';
 import {
   filterListedStudents,

@@ -45,7 +45,7 @@ export function StageCard({ protocol, timerState, children }: StageCardProps): R
               {formatNumber(stage.speedKmh, 1)}
             </Text>
             <Text variant="strong" color="textSecondary">
-              {t('speedTest.units.speed')}
+              {t('common.speedUnit')}
             </Text>
           </Row>
         </Column>

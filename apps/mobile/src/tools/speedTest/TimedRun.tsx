@@ -11,7 +11,7 @@ import { useLocale } from '@/hooks/useLocale';
 import type { RosterEntry } from '@/hooks/useRoster';
 import { useServices } from '@/hooks/useRuntime';
 import { spacing } from '@/theme';
-import { formatDistance } from './masFormat';
+import { formatDistance } from '../shared';
 import { RunScreen, type RunProps } from './RunScreen';
 import {
   filterListedStudents,
@@ -95,7 +95,7 @@ export function TimedRun(props: RunProps<TimedProtocol>): ReactElement {
             key={entry.student.id}
             name={entry.name}
             status={entry.status}
-            caption={count > 0 ? t('speedTest.lapCount', { count }) : undefined}
+            caption={count > 0 ? t('tools.lapCount', { count }) : undefined}
             onPress={() => countLap(entry)}
             onLongPress={() => count > 0 && addLaps(entry, -1)}
           />

@@ -1,7 +1,8 @@
 import { buildBeepSchedule, isProgressive, type ResultOf } from '@chalkline/domain';
+import { formatSpeed } from '../shared';
 import type { ResultDefinition, ToolDefinition } from '../types';
 import { MasEditorSheet } from './MasEditorSheet';
-import { formatMasDetail, formatSpeed } from './masFormat';
+import { formatMasDetail } from './masFormat';
 import { buildSpeedTestReport } from './speedTestReport';
 import { SpeedTestScreen } from './SpeedTestScreen';
 import type { SpeedTestInstance } from './speedTestSettings';

@@ -1,17 +1,10 @@
 import type { Schemas } from '@chalkline/api';
 import { isProgressive, PROGRESSIVE_PROTOCOLS, type SpeedTestProtocol } from '@chalkline/domain';
 import type { Locale } from '@/locales';
+import { formatDistance } from '../shared';
 import type { SpeedTestContext } from './speedTestSettings';
 
 type MasPayload = Schemas['MasPayload'];
-
-export function formatSpeed(speedKmh: number, { t, formatNumber }: Locale): string {
-  return t('speedTest.speed', { value: formatNumber(speedKmh, 1) });
-}
-
-export function formatDistance(distanceM: number, { t, formatNumber }: Locale): string {
-  return t('speedTest.metres', { value: formatNumber(distanceM) });
-}
 
 /** "2,400 m · VO₂max 42.0", or "Stage 8 · VO₂max 40.3". */
 export function formatMasDetail({ stage, distanceM, vo2max }: MasPayload, locale: Locale): string {

@@ -28,7 +28,7 @@ export function getMissingResultLabel(
   { t }: Locale,
 ): string {
   if (status !== 'present') return t(`common.attendance.${status}`);
-  return isUnrated(settings, student.id) ? t('speedTest.noMas') : t('speedTest.noResult');
+  return isUnrated(settings, student.id) ? t('tools.noMas') : t('speedTest.noResult');
 }
 
 export function buildSpeedTestReport(source: ReportSource<SpeedTestInstance>): ExportableReport {

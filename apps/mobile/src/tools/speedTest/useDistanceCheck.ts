@@ -1,7 +1,7 @@
 import { buildTimedRunPayload, isPlausibleMas, type TimedProtocol } from '@chalkline/domain';
 import { useSheets } from '@/components/sheets';
 import { useLocale } from '@/hooks/useLocale';
-import { formatDistance, formatSpeed } from './masFormat';
+import { formatDistance, formatSpeed } from '../shared';
 
 /** Returns the function that accepts a plausible distance, and asks about any other. */
 export function useDistanceCheck(): (

@@ -44,7 +44,7 @@ function ClassScreen({ context }: { context: SwimmingContext }): ReactElement {
       }
     >
       <SegmentedControl
-        label={t('marking.view')}
+        label={t('common.view')}
         options={[
           { value: 'student', label: t('marking.byStudent') },
           { value: 'step', label: t('swimming.stepTab') },

@@ -145,7 +145,7 @@ export function TeamBoard({ context, settings }: TeamBoardProps): ReactElement {
       <ToolScreen
         context={context}
         title={t('savedTeams.teamCount', { count: teamCount })}
-        overline={t('teams.presentCount', { count: presentEntries.length })}
+        overline={t('attendance.counts.present', { count: presentEntries.length })}
         isWide
         hidesExport
         actions={headerActions}

@@ -37,7 +37,7 @@ export function TeamsSetup({ context }: { context: TeamsContext }): ReactElement
     <ToolScreen
       context={context}
       title={t('teams.name')}
-      overline={`${context.classRow.name} · ${t('teams.presentCount', { count: presentCount })}`}
+      overline={`${context.classRow.name} · ${t('attendance.counts.present', { count: presentCount })}`}
       footer={
         <Button
           fill

@@ -75,7 +75,7 @@ function TournamentBoard({ context, instance }: TournamentBoardProps): ReactElem
       }
     >
       <SegmentedControl<View>
-        label={t('tournament.view')}
+        label={t('common.view')}
         options={VIEWS_BY_FORMAT[format].map((value) => ({
           value,
           label: t(`tournament.views.${value}`),

@@ -83,7 +83,7 @@ function SummaryContent({ context }: { context: SessionContext }): ReactElement 
       footer={<UndoDoneFooter scopeId={scopeId} />}
     >
       <SegmentedControl
-        label={t('summary.view')}
+        label={t('common.view')}
         options={[
           {
             value: 'feedback',

@@ -52,7 +52,7 @@ export function MarkingScreen<Tool extends ResultTool>({
       footer={<UndoDoneFooter scopeId={context.instanceId} />}
     >
       <SegmentedControl
-        label={t('marking.view')}
+        label={t('common.view')}
         options={[
           { value: 'item', label: tabLabels.item },
           { value: 'student', label: t('marking.byStudent') },
