@@ -16,6 +16,11 @@ export function sortByCreation<Row extends { id: string; createdAt: string }>(
 ): Row[] {
   return [...rows].sort(
     (left, right) =>
-      Date.parse(left.createdAt) - Date.parse(right.createdAt) || (left.id < right.id ? -1 : 1),
+      Date.parse(left.createdAt) - Date.parse(right.createdAt) || compareIds(left, right),
   );
+}
+
+/** Breaks a tie between two rows in the same way on every device. */
+export function compareIds(left: { id: string }, right: { id: string }): number {
+  return left.id < right.id ? -1 : 1;
 }

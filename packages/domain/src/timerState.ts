@@ -37,3 +37,9 @@ export function endTimer(timerState: TimerState, nowMs: number): TimerState {
 export function getElapsedS(timerState: TimerState, nowMs: number): number {
   return Math.max(0, getElapsedMs(timerState, nowMs) / 1000);
 }
+
+/** Returns whether the timer is running or paused. */
+export function isTimerActive(timerState: TimerState | null | undefined): boolean {
+  const status = getTimerStatus(timerState);
+  return status === 'running' || status === 'paused';
+}

@@ -1,5 +1,11 @@
 import type { ExemptionRow, StudentRow } from '@chalkline/api';
-import { compareNames, formatStudentName, getAttendance, type Attendance } from '@chalkline/domain';
+import {
+  compareIds,
+  compareNames,
+  formatStudentName,
+  getAttendance,
+  type Attendance,
+} from '@chalkline/domain';
 import { useMemo } from 'react';
 import type { Locale } from '@/locales';
 import { useChildRows, useClassRows } from './useRows';
@@ -27,7 +33,7 @@ function buildRoster(
     }))
     .sort(
       (left, right) =>
-        compareNames(left.name, right.name) || (left.student.id < right.student.id ? -1 : 1),
+        compareNames(left.name, right.name) || compareIds(left.student, right.student),
     );
 }
 

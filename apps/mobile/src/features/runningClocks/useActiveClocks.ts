@@ -2,8 +2,8 @@ import type { SessionRow, TimerState, ToolInstanceRow } from '@chalkline/api';
 import {
   getElapsedMs,
   getScheduleDurationS,
-  getTimerStatus,
   isSessionOpen,
+  isTimerActive,
   parseDate,
   sortByCreation,
   toCalendarDate,
@@ -37,11 +37,6 @@ export interface ActiveClock {
 
 export function hasTimeLeft({ timerState, schedule }: ActiveClock, nowMs: number): boolean {
   return getElapsedMs(timerState, nowMs) < (getScheduleDurationS(schedule) ?? Infinity) * 1000;
-}
-
-function isActive(timerState: TimerState | null): timerState is TimerState {
-  const status = getTimerStatus(timerState);
-  return status === 'running' || status === 'paused';
 }
 
 /** A clock can be started in a session that has ended, and it must sound there too. */
@@ -87,7 +82,7 @@ function buildActiveClocks(
 ): ActiveClock[] {
   const { id: clockId, settings, timerState } = source;
   const tool = findTool(source.tool);
-  if (!tool || !isActive(timerState)) return [];
+  if (!tool || !timerState || !isTimerActive(timerState)) return [];
   const schedule = tool.getSoundSchedule?.(settings) ?? null;
   return [{ clockId, classId, tool, settings, timerState, schedule, href }];
 }
@@ -99,7 +94,7 @@ export function useActiveClocks(sessions: readonly SessionRow[]): ActiveClock[] 
     (state) =>
       sessions
         .flatMap(({ id }) => selectChildRows(state, 'toolInstance', id))
-        .filter(({ timerState }) => isActive(timerState)),
+        .filter(({ timerState }) => isTimerActive(timerState)),
     shallowEqual,
   );
   const sessionClocks = sessions.flatMap(({ id, classId }) =>

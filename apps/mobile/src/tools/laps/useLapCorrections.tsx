@@ -1,5 +1,5 @@
 import {
-  getTimerStatus,
+  isTimerActive,
   MAX_LAP_COUNT,
   MIN_LAP_S,
   removeLap,
@@ -29,14 +29,13 @@ export function useLapCorrections(result: ResultOf<'lap'>, studentName: string):
   const { t } = locale;
   const sheets = useSheets();
   const record = useRecorder(result.toolInstanceId ?? result.id);
-  const timerStatus = getTimerStatus(useRow('toolInstance', result.toolInstanceId)?.timerState);
-  const isTimerActive = timerStatus === 'running' || timerStatus === 'paused';
+  const isClockActive = isTimerActive(useRow('toolInstance', result.toolInstanceId)?.timerState);
   const { lapTimesS, startOffsetS } = result.payload;
   const isBelowLapLimit = lapTimesS.length < MAX_LAP_COUNT;
 
   const saveLaps = (correctedTimesS: number[]): void => {
     // A Result without laps still holds the staggered start of a student who is running.
-    const deleted = correctedTimesS.length === 0 && !(isTimerActive && startOffsetS != null);
+    const deleted = correctedTimesS.length === 0 && !(isClockActive && startOffsetS != null);
     const payload = { ...result.payload, lapTimesS: correctedTimesS };
     record(studentName, [{ table: 'result', row: { ...result, payload, deleted } }]);
   };
@@ -97,6 +96,6 @@ export function useLapCorrections(result: ResultOf<'lap'>, studentName: string):
 
   return {
     openLapMenu,
-    openAddLap: isBelowLapLimit && !isTimerActive ? () => openKeypad(lapTimesS.length) : undefined,
+    openAddLap: isBelowLapLimit && !isClockActive ? () => openKeypad(lapTimesS.length) : undefined,
   };
 }

@@ -1,6 +1,7 @@
 import {
   findUnusedCourseName,
   resolveCourses,
+  toggleMember,
   type CourseControl,
   type CourseDefinition,
 } from '@chalkline/domain';
@@ -103,9 +104,7 @@ function CourseSheet({ course, controls, onSave, onDelete }: CourseSheetProps): 
   const { name } = course;
 
   const toggleControl = (controlId: string): void =>
-    setControlIds((ids) =>
-      ids.includes(controlId) ? ids.filter((id) => id !== controlId) : [...ids, controlId],
-    );
+    setControlIds((ids) => [...toggleMember(new Set(ids), controlId)]);
   const submit = (): void => {
     setWasSubmitted(true);
     if (controlIds.length === 0) return;

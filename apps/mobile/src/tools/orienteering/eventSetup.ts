@@ -1,5 +1,5 @@
 import type { OrienteeringControlRow, Schemas } from '@chalkline/api';
-import type { CourseControl } from '@chalkline/domain';
+import { compareIds, type CourseControl } from '@chalkline/domain';
 import type { RowChange } from '@chalkline/sync';
 
 export type OrienteeringSettings = Schemas['OrienteeringSettings'];
@@ -17,7 +17,7 @@ export function filterInstanceControls(
 ): CourseControl[] {
   return rows
     .filter((row) => row.toolInstanceId === instanceId)
-    .sort((left, right) => (left.order ?? 0) - (right.order ?? 0) || (left.id < right.id ? -1 : 1))
+    .sort((left, right) => (left.order ?? 0) - (right.order ?? 0) || compareIds(left, right))
     .map(({ id, code, points }) => ({ id, code, points }));
 }
 

@@ -1,4 +1,9 @@
-import { getCountdownDurationS, getElapsedMs, isValidCountdown } from '@chalkline/domain';
+import {
+  getCountdownDurationS,
+  getElapsedS,
+  isTimerActive,
+  isValidCountdown,
+} from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { PauseButton, SoundBanner } from '@/components/clock';
 import { useSheets } from '@/components/sheets';
@@ -27,9 +32,11 @@ interface TimerScreenProps {
 }
 
 export function TimerScreen(props: TimerScreenProps): ReactElement {
-  const { status } = props.clock;
-  if (status === 'idle' || status === 'ended') return <IdleTimer {...props} />;
-  return <ActiveTimer {...props} />;
+  return isTimerActive(props.clock.timerState) ? (
+    <ActiveTimer {...props} />
+  ) : (
+    <IdleTimer {...props} />
+  );
 }
 
 function IdleTimer({ header, clock, settings }: TimerScreenProps): ReactElement {
@@ -87,7 +94,7 @@ function ActiveTimer({ header, clock, settings, onSave, onReset }: TimerScreenPr
       return;
     }
     triggerHaptic();
-    const elapsedS = Math.max(0, getElapsedMs(timerState, getNow()) / 1000);
+    const elapsedS = getElapsedS(timerState, getNow());
     onSave({ ...settings, splitsS: [...splitsS, elapsedS] });
   };
 

@@ -1,5 +1,5 @@
 import type { TeamRow } from '@chalkline/api';
-import { compareNames, deriveTeamId } from '@chalkline/domain';
+import { compareIds, compareNames, deriveTeamId } from '@chalkline/domain';
 import { selectChildRows, type RowChange, type RowInput } from '@chalkline/sync';
 import { filterPresent, joinNames, type RosterEntry } from '@/hooks/useRoster';
 import { useChildRows } from '@/hooks/useRows';
@@ -20,7 +20,7 @@ export function filterInstanceTeams(teams: readonly TeamRow[], instanceId: strin
       (left, right) =>
         getColorIndex(left) - getColorIndex(right) ||
         compareNames(left.name, right.name) ||
-        (left.id < right.id ? -1 : 1),
+        compareIds(left, right),
     );
 }
 
