@@ -10,6 +10,7 @@ import { Button, ChipGroup, Column, FormTextField, Row } from '@/components/ui';
 import { useToday } from '@/hooks/useClockValue';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
+import { buildDeletions } from '@/state/deletions';
 import { formatDateRange } from './attendanceFormat';
 
 const MAX_REASON_LENGTH = 200;
@@ -73,7 +74,7 @@ export function ExemptionSheet({ student, exemption }: ExemptionSheetProps): Rea
       }),
     });
     if (!isConfirmed) return;
-    syncEngine.writeRows([{ table: 'exemption', row: { ...row, deleted: true } }]);
+    syncEngine.writeRows(buildDeletions('exemption', [row]));
     closeSheet();
   };
 

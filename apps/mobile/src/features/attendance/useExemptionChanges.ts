@@ -2,6 +2,7 @@ import type { ExemptionRow } from '@chalkline/api';
 import { coversDate, subtractDateRange, type DateRange } from '@chalkline/domain';
 import { selectChildRows, type RowChange } from '@chalkline/sync';
 import { useRuntime } from '@/hooks/useRuntime';
+import { buildDeletions } from '@/state/deletions';
 
 type ExemptionKind = NonNullable<ExemptionRow['kind']>;
 
@@ -17,7 +18,7 @@ export function useExemptionChanges(): ExemptionChanges {
 
   const buildRemainder = (exemption: ExemptionRow, removed: DateRange): RowChange[] => {
     const ranges = subtractDateRange(exemption, removed);
-    if (ranges.length === 0) return [{ table: 'exemption', row: { ...exemption, deleted: true } }];
+    if (ranges.length === 0) return buildDeletions('exemption', [exemption]);
     return ranges.map((range, index) => ({
       table: 'exemption',
       row: { ...exemption, ...range, id: index === 0 ? exemption.id : services.generateId() },

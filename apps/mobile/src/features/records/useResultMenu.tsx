@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import { useSheets, type MenuItem } from '@/components/sheets';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
+import { buildDeletions } from '@/state/deletions';
 import { findResultDefinition, findTool } from '@/tools/registry';
 import { getToolHref } from '@/tools/shared';
 import type { ResultDescription } from '@/tools/types';
@@ -24,7 +25,7 @@ export function useResultMenu(student: StudentRow): OpenResultMenu {
       title: t('records.deleteTitle'),
       message: t('records.deleteMessage', { result: label, name: formatStudentName(student) }),
     });
-    if (isConfirmed) syncEngine.writeRows([{ table: 'result', row: { ...result, deleted: true } }]);
+    if (isConfirmed) syncEngine.writeRows(buildDeletions('result', [result]));
   };
 
   const buildOriginItem = (result: ResultRow): MenuItem | undefined => {

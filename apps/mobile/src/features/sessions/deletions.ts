@@ -5,6 +5,7 @@ import {
   selectSessionResults,
   type RowChange,
 } from '@chalkline/sync';
+import { buildDeletions } from '@/state/deletions';
 import type { RootState } from '@/store';
 
 // A Result's parent is its student and a tool's other rows have the session as parent, so the
@@ -16,10 +17,6 @@ const INSTANCE_OWNED_TABLES = [
   'tournament',
   'orienteeringControl',
 ] as const;
-
-function buildDeletions(table: RowChange['table'], rows: readonly RowChange['row'][]): RowChange[] {
-  return rows.map((row) => ({ table, row: { ...row, deleted: true } }) as RowChange);
-}
 
 export function buildInstanceDeletion(state: RootState, instance: ToolInstanceRow): RowChange[] {
   return [

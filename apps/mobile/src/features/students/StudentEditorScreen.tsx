@@ -14,6 +14,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { useChildRows, useRow } from '@/hooks/useRows';
 import { useRuntime } from '@/hooks/useRuntime';
+import { buildDeletions } from '@/state/deletions';
 import { StudentFormFields } from './StudentFormFields';
 import { buildStudentSchema, toStudentValues, type StudentFields } from './studentSchema';
 import { useNamesakeCheck } from './useNamesakeCheck';
@@ -80,7 +81,7 @@ function StudentEditor({ student }: { student: StudentRow | undefined }): ReactE
     if (!isConfirmed) return;
     disableDiscardGuard();
     router.dismissTo(`/classes/${classRow.id}`);
-    syncEngine.writeRows([{ table: 'student', row: { ...row, deleted: true } }]);
+    syncEngine.writeRows(buildDeletions('student', [row]));
     showToast(t('students.deletion.done', { name }));
   };
 

@@ -1,6 +1,7 @@
 import type { OrienteeringControlRow, Schemas } from '@chalkline/api';
 import { compareIds, type CourseControl } from '@chalkline/domain';
 import type { RowChange } from '@chalkline/sync';
+import { buildDeletions } from '@/state/deletions';
 
 export type OrienteeringSettings = Schemas['OrienteeringSettings'];
 
@@ -66,8 +67,9 @@ export function buildControlChanges(
       const stored = storedRows.find((row) => row.id === id);
       return stored?.code !== code || stored.points !== points || stored.order !== order;
     });
-  const deletedRows = storedRows
-    .filter((row) => !controls.some(({ id }) => id === row.id))
-    .map((row) => ({ ...row, deleted: true }));
-  return [...changedRows, ...deletedRows].map((row) => ({ table: 'orienteeringControl', row }));
+  const deletedRows = storedRows.filter((row) => !controls.some(({ id }) => id === row.id));
+  return [
+    ...changedRows.map((row): RowChange => ({ table: 'orienteeringControl', row })),
+    ...buildDeletions('orienteeringControl', deletedRows),
+  ];
 }

@@ -1,5 +1,6 @@
 import { derivePunchId, type OrienteeringRun } from '@chalkline/domain';
 import { selectRow, type RowChange } from '@chalkline/sync';
+import { buildDeletions } from '@/state/deletions';
 import type { RootState } from '@/store';
 import type { OrienteeringResult } from './participants';
 
@@ -39,9 +40,11 @@ function buildPunchChanges(
     .map(({ id, controlId }) => ({ id, controlId, studentId, teamId, at: timestamp }));
   const deletedRows = previousPunches
     .filter((previous) => !punches.some(({ id }) => id === previous.id))
-    .flatMap(({ id }) => selectRow(state, 'punch', id) ?? [])
-    .map((row) => ({ ...row, deleted: true }));
-  return [...addedRows, ...deletedRows].map((row) => ({ table: 'punch', row }));
+    .flatMap(({ id }) => selectRow(state, 'punch', id) ?? []);
+  return [
+    ...addedRows.map((row): RowChange => ({ table: 'punch', row })),
+    ...buildDeletions('punch', deletedRows),
+  ];
 }
 
 /** Gives `runs` to each of `memberResults`, with their Punch rows. Without runs, deletes them. */

@@ -9,6 +9,7 @@ import {
 import { selectIsRowDeleted, selectRow, type RowChange } from '@chalkline/sync';
 import { useRecorder, type Recorder } from '@/hooks/useRecorder';
 import { useRuntime } from '@/hooks/useRuntime';
+import { buildDeletions } from '@/state/deletions';
 import type { ToolContext } from '../types';
 
 interface InstanceFields<Instance extends ToolInstanceRow> {
@@ -88,7 +89,7 @@ export function useToolWriter<Instance extends ToolInstanceRow>({
     },
     buildResultDeletion: (studentId) => {
       const result = selectRow(store.getState(), 'result', deriveResultId(instanceId, studentId));
-      return result ? [{ table: 'result', row: { ...result, deleted: true } }] : [];
+      return result ? buildDeletions('result', [result]) : [];
     },
     buildResultUpdate: (studentId, tool, payload) =>
       payload

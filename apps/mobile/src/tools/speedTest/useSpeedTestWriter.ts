@@ -8,6 +8,7 @@ import { selectInstanceResults, selectRow, type RowChange } from '@chalkline/syn
 import { useSheets } from '@/components/sheets';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
+import { buildDeletions } from '@/state/deletions';
 import { undoStackCleared } from '@/state/undoSlice';
 import { useToolWriter, type ToolWriter } from '../shared';
 import {
@@ -86,7 +87,7 @@ export function useSpeedTestWriter(context: SpeedTestContext): SpeedTestWriter {
       if (!isConfirmed || !instance) return;
       writer.write([
         ...readResults().flatMap(({ studentId }) => writer.buildResultDeletion(studentId)),
-        { table: 'toolInstance', row: { ...instance, timerState: null, deleted: true } },
+        ...buildDeletions('toolInstance', [{ ...instance, timerState: null }]),
       ]);
       store.dispatch(undoStackCleared(instanceId));
     },

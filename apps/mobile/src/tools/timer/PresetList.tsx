@@ -7,6 +7,7 @@ import { Button, ChipGroup, Column, SectionHeader } from '@/components/ui';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
+import { buildDeletions } from '@/state/deletions';
 
 interface PresetListProps {
   countdown: Countdown;
@@ -39,7 +40,7 @@ export function PresetList({ countdown, onSelect }: PresetListProps): ReactEleme
       message: t('timer.deletePresetMessage', { preset: formatPreset(preset) }),
     });
     if (!isConfirmed) return;
-    syncEngine.writeRows([{ table: 'timerPreset', row: { ...preset, deleted: true } }]);
+    syncEngine.writeRows(buildDeletions('timerPreset', [preset]));
   };
 
   return (
