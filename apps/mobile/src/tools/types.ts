@@ -67,6 +67,8 @@ export interface ResultDefinition<Result extends ResultRow = ResultRow> {
   ): ResultDescription;
   /** The number that sorts a column of these Results and stands for one in a spreadsheet. */
   getNumericValue(result: Result): number | null;
+  /** A sentence for the confirmation that deletes these Results with their instance or session. */
+  getDeletionNote?(locale: Locale): string;
   /** A sheet that shows the Result in full and corrects it. */
   EditorSheet?(props: { result: Result }): ReactElement | null;
 }
@@ -91,6 +93,8 @@ export interface ToolDefinition<Instance extends ToolInstanceRow = ToolInstanceR
     results: readonly ResultRow[],
   ): SoundSchedule;
   buildReport?(source: ReportSource<Instance>): ExportableReport;
+  /** Adds a button to the session summary, which prints every instance's report as one document. */
+  getCombinedReportLabels?(locale: Locale): { button: string; title: string };
   result?: ResultDefinition;
   /** A part of the student folder: below the whole timeline, or above this tool's Results. */
   StudentSection?(props: { studentId: string }): ReactElement | null;

@@ -1,6 +1,6 @@
 import type { ResultRow, SessionRow, ToolInstanceRow } from '@chalkline/api';
 import type { Locale } from '@/locales';
-import { findTool } from '@/tools/registry';
+import { findTool, RESULT_DEFINITIONS } from '@/tools/registry';
 
 export function getSessionTitle({ activity }: SessionRow, { t }: Locale): string {
   return activity || t('sessions.untitled');
@@ -24,12 +24,16 @@ export function getInstanceTitle(instance: ToolInstanceRow, locale: Locale): str
 export function appendResultImpact(
   message: string,
   results: readonly ResultRow[],
-  { t }: Locale,
+  locale: Locale,
 ): string {
+  const { t } = locale;
+  const definitions = RESULT_DEFINITIONS.filter(({ tool }) =>
+    results.some((result) => result.tool === tool),
+  );
   return [
     message,
     results.length > 0 && t('sessions.deletion.results', { count: results.length }),
-    results.some(({ tool }) => tool === 'swim') && t('sessions.deletion.swimStepsKept'),
+    ...definitions.map((definition) => definition.getDeletionNote?.(locale)),
     t('sessions.deletion.irreversible'),
   ]
     .filter(Boolean)

@@ -30,6 +30,8 @@ export const observation = {
   printBlank: 'Print a blank sheet',
   printBlankDescription: 'For student observers',
   observer: 'Observer',
+  printAll: 'Print the observation sheets',
+  allTitle: 'Observation sheets',
   blankInstructions: {
     star: 'Give 0 to 3 stars for each criterion.',
     multi: 'Add a tick each time you see the action.',

@@ -59,7 +59,6 @@ export const sessions = {
     results_one: '{{count}} result also leaves a student’s folder.',
     results_other: '{{count}} results also leave the students’ folders.',
     irreversible: 'This cannot be undone.',
-    swimStepsKept: 'Validated swimming steps are kept.',
   },
   list: {
     emptyTitle: 'No sessions yet',

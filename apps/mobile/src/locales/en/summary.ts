@@ -20,6 +20,4 @@ export const summary = {
   complete: 'Everyone has a level',
   recordedList: 'Recorded: {{titles}}',
   printSummary: 'Print the summary',
-  printObservations: 'Print the observation sheets',
-  observationSheets: 'Observation sheets',
 };

@@ -43,6 +43,7 @@ export const swimming = {
   sessionSteps_other: 'Validated steps {{steps}}',
   stepsColumn: 'Steps',
   certificateColumn: 'Certificate',
+  deletionNote: 'Validated swimming steps are kept.',
   certificate: {
     title: 'Safe Swimming Certificate',
     introduction: 'Awarded to',

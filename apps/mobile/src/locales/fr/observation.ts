@@ -32,6 +32,8 @@ export const observation: typeof en.observation = {
   printBlank: 'Imprimer une fiche vierge',
   printBlankDescription: 'Pour les élèves observateurs',
   observer: 'Observateur',
+  printAll: 'Imprimer les fiches d’observation',
+  allTitle: 'Fiches d’observation',
   blankInstructions: {
     star: 'Donne de 0 à 3 étoiles pour chaque critère.',
     multi: 'Ajoute une coche chaque fois que tu vois l’action.',

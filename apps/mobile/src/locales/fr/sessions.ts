@@ -61,7 +61,6 @@ export const sessions: typeof en.sessions = {
     results_one: '{{count}} résultat sera aussi retiré du dossier d’un élève.',
     results_other: '{{count}} résultats seront aussi retirés des dossiers des élèves.',
     irreversible: 'C’est définitif.',
-    swimStepsKept: 'Les étapes de natation validées sont conservées.',
   },
   list: {
     emptyTitle: 'Pas encore de séance',

@@ -22,6 +22,4 @@ export const summary: typeof en.summary = {
   complete: 'Tout le monde a un niveau',
   recordedList: 'Relevés : {{titles}}',
   printSummary: 'Imprimer le bilan',
-  printObservations: 'Imprimer les fiches d’observation',
-  observationSheets: 'Fiches d’observation',
 };

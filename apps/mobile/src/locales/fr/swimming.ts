@@ -45,6 +45,7 @@ export const swimming: typeof en.swimming = {
   sessionSteps_other: 'Étapes {{steps}} validées',
   stepsColumn: 'Étapes',
   certificateColumn: 'Attestation',
+  deletionNote: 'Les étapes de natation validées sont conservées.',
   certificate: {
     title: 'Attestation du savoir-nager en sécurité',
     introduction: 'Décernée à',

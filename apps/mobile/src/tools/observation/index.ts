@@ -29,5 +29,9 @@ export const observationTool: ToolDefinition<InstanceOf<'observation'>> = {
   getInstanceTitle: (instance, locale) => getObservationTitle(instance.settings, locale),
   Screen: ObservationScreen,
   buildReport: buildObservationReport,
+  getCombinedReportLabels: ({ t }) => ({
+    button: t('observation.printAll'),
+    title: t('observation.allTitle'),
+  }),
   result: observationResult,
 };

@@ -25,6 +25,7 @@ const swimResult: ResultDefinition<ResultOf<'swim'>> = {
     };
   },
   getNumericValue: ({ payload }) => payload.validatedSteps.length,
+  getDeletionNote: ({ t }) => t('swimming.deletionNote'),
 };
 
 export const swimmingTool: ToolDefinition<InstanceOf<'swimming'>> = {

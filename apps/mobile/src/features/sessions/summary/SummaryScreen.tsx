@@ -10,13 +10,14 @@ import { useReportExport } from '@/hooks/useReportExport';
 import { filterPresent, listStudentIds } from '@/hooks/useRoster';
 import { useChildRows } from '@/hooks/useRows';
 import { useVisitScopeId } from '@/hooks/useVisitScopeId';
+import { TOOLS } from '@/tools/registry';
 import { formatSessionLabel } from '@/tools/shared';
 import type { SessionContext } from '@/tools/types';
 import { RecordedList } from '../RecordedList';
 import { useSessionContext } from '../useSessionContext';
 import { EngagementCounts } from './EngagementCounts';
 import { FeedbackRow } from './FeedbackRow';
-import { buildObservationsReport, buildSummaryReport } from './summaryReport';
+import { buildCombinedReport, buildSummaryReport } from './summaryReport';
 import { useFeedbackRecorder, useSessionFeedback } from './useFeedback';
 
 export function SummaryScreen(): ReactElement {
@@ -115,14 +116,23 @@ function RecordedView({ context }: { context: SessionContext }): ReactElement {
         label={locale.t('summary.printSummary')}
         onPress={() => printReport(buildSummaryReport(context, store.getState(), locale))}
       />
-      {instances.some(({ tool }) => tool === 'observation') && (
-        <Button
-          variant="secondary"
-          icon="printer-eye"
-          label={locale.t('summary.printObservations')}
-          onPress={() => printReport(buildObservationsReport(context, store.getState(), locale))}
-        />
-      )}
+      {TOOLS.map((tool) => {
+        const labels = tool.getCombinedReportLabels?.(locale);
+        if (!labels || !instances.some((instance) => instance.tool === tool.id)) return null;
+        return (
+          <Button
+            key={tool.id}
+            variant="secondary"
+            icon="printer-eye"
+            label={labels.button}
+            onPress={() =>
+              printReport(
+                buildCombinedReport(tool.id, labels.title, context, store.getState(), locale),
+              )
+            }
+          />
+        );
+      })}
     </>
   );
 }

@@ -8,7 +8,7 @@ import type { ExportableReport } from '@/hooks/useReportExport';
 import type { Locale } from '@/locales';
 import type { RootState } from '@/store';
 import { buildTableReport, formatReportSubtitle, indexResultsByStudent } from '@/tools/shared';
-import type { SessionContext } from '@/tools/types';
+import type { SessionContext, ToolId } from '@/tools/types';
 import { getInstanceTitle } from '../sessionFormat';
 
 export function buildSummaryReport(
@@ -61,24 +61,30 @@ export function buildSummaryReport(
   return { ...report, sections, csvTable };
 }
 
-/** Joins the session's observation sheets into one document, each on its own pages. */
-export function buildObservationsReport(
+/** Joins the reports of the session's instances of `toolId` into one document, each on its own pages. */
+export function buildCombinedReport(
+  toolId: ToolId,
+  title: string,
   context: SessionContext,
   state: RootState,
   locale: Locale,
 ): Report {
   const reports = sortByCreation(selectChildRows(state, 'toolInstance', context.session.id))
-    .filter(({ tool }) => tool === 'observation')
+    .filter(({ tool }) => tool === toolId)
     .map((instance) => buildInstanceReport(instance, context, state, locale));
   return {
-    title: locale.t('summary.observationSheets'),
+    title,
     subtitle: formatReportSubtitle({ ...context, locale }),
     language: locale.language,
     orientation: reports.some(({ orientation }) => orientation === 'landscape')
       ? 'landscape'
       : 'portrait',
-    sections: reports.flatMap(({ title, subtitle, sections }) =>
-      sections.map((section) => ({ title, subtitle, ...section })),
+    sections: reports.flatMap((report) =>
+      report.sections.map((section) => ({
+        title: report.title,
+        subtitle: report.subtitle,
+        ...section,
+      })),
     ),
   };
 }
