@@ -49,13 +49,13 @@ export function buildTeams<Member extends TeamMember>(
 export function findExcludedPairs<Member extends TeamMember>(
   students: readonly Member[],
 ): [Member, Member][] {
-  const excludes = (student: Member, other: Member): boolean =>
+  const excludesTeammate = (student: Member, other: Member): boolean =>
     other.id !== undefined && (student.excludedTeammateIds?.includes(other.id) ?? false);
   if (!students.some((student) => student.excludedTeammateIds?.length)) return [];
   return students.flatMap((first, index) =>
     students
       .slice(index + 1)
-      .filter((second) => excludes(first, second) || excludes(second, first))
+      .filter((second) => excludesTeammate(first, second) || excludesTeammate(second, first))
       .map((second): [Member, Member] => [first, second]),
   );
 }
@@ -124,12 +124,12 @@ function findBestTeams<Member extends TeamMember>(
 
 /** Exchanges two members. The teams that hold neither are returned by reference. */
 export function swapMembers<Member>(teams: Member[][], first: Member, second: Member): Member[][] {
-  const exchange = (member: Member): Member => {
+  const exchangeMember = (member: Member): Member => {
     if (member === first) return second;
     return member === second ? first : member;
   };
   return teams.map((team) =>
-    team.includes(first) || team.includes(second) ? team.map(exchange) : team,
+    team.includes(first) || team.includes(second) ? team.map(exchangeMember) : team,
   );
 }
 

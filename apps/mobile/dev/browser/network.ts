@@ -3,13 +3,13 @@ import type { NetworkMonitor } from '@/services/types';
 /** NetInfo does not listen to Chromium's online and offline events. */
 export const browserNetwork: NetworkMonitor = {
   subscribe(listener) {
-    const notify = (): void => listener(navigator.onLine);
-    window.addEventListener('online', notify);
-    window.addEventListener('offline', notify);
-    notify();
+    const notifyListener = (): void => listener(navigator.onLine);
+    window.addEventListener('online', notifyListener);
+    window.addEventListener('offline', notifyListener);
+    notifyListener();
     return () => {
-      window.removeEventListener('online', notify);
-      window.removeEventListener('offline', notify);
+      window.removeEventListener('online', notifyListener);
+      window.removeEventListener('offline', notifyListener);
     };
   },
 };

@@ -36,7 +36,7 @@ export function KeypadSheet({
     mode === 'time' ? formatDuration(value, Number.isInteger(value) ? 0 : 2) : formatNumber(value);
   const placeholder = initialValue == null ? '–' : formatValue(initialValue);
 
-  const save = (): void => {
+  const saveValue = (): void => {
     const value = text === '' ? initialValue : parseKeypadInput(text);
     if (value == null && mode === 'time') {
       setError(t('common.keypad.invalidTime'));
@@ -52,7 +52,7 @@ export function KeypadSheet({
     <Sheet
       title={title}
       message={message}
-      footer={<Button label={t('common.save')} onPress={save} />}
+      footer={<Button label={t('common.save')} onPress={saveValue} />}
     >
       <Column gap="none" align="center">
         <Row align="baseline" aria-live="polite">

@@ -23,7 +23,7 @@ export function ConfirmationSheet({
 }: Confirmation & { onConfirm: () => void }): ReactElement {
   const { t } = useLocale();
   const closeSheet = useCloseSheet();
-  const confirm = (): void => {
+  const confirmAndClose = (): void => {
     onConfirm();
     closeSheet();
   };
@@ -36,7 +36,7 @@ export function ConfirmationSheet({
           <Button
             label={confirmLabel}
             variant={isDestructive ? 'danger' : 'primary'}
-            onPress={confirm}
+            onPress={confirmAndClose}
           />
           <Button
             label={cancelLabel ?? t('common.cancel')}

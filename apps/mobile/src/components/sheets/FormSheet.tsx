@@ -27,13 +27,13 @@ export function FormSheet({
   const { t } = useLocale();
   const sheets = useSheets();
   const closeSheet = useCloseSheet();
-  const dismiss = async (): Promise<void> => {
+  const dismissSheet = async (): Promise<void> => {
     if (!isDirty || (await sheets.confirmDiscard())) closeSheet();
   };
   return (
     <Sheet
       {...sheetProps}
-      onDismiss={dismiss}
+      onDismiss={dismissSheet}
       footer={
         <Button
           label={submitLabel ?? t('common.save')}

@@ -19,12 +19,12 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const openSheet: OpenSheet = (element, onClosed) => {
     const id = nextId.current;
     nextId.current = id + 1;
-    const close = (): void => {
+    const closeSheet = (): void => {
       setEntries((current) => current.filter((entry) => entry.id !== id));
       onClosed?.();
     };
     Keyboard.dismiss();
-    setEntries((current) => [...current, { id, element, close }]);
+    setEntries((current) => [...current, { id, element, close: closeSheet }]);
   };
 
   return (

@@ -33,21 +33,21 @@ export function TextInputSheet({
   const [wasSubmitted, setWasSubmitted] = useState(false);
   const isMissing = !isOptional && text.trim() === '';
   const error = isMissing ? t('common.required') : getError?.(text.trim());
-  const submit = (): void => {
+  const submitForm = (): void => {
     setWasSubmitted(true);
     if (error) return;
     closeSheet();
     onSave(text.trim());
   };
   return (
-    <FormSheet title={title} isDirty={text !== initialText} onSubmit={submit}>
+    <FormSheet title={title} isDirty={text !== initialText} onSubmit={submitForm}>
       <TextField
         {...fieldProps}
         autoFocus
         value={text}
         error={wasSubmitted ? error : undefined}
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </FormSheet>
   );

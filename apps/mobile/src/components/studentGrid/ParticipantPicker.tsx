@@ -41,12 +41,12 @@ function ParticipantSheet({
   const { t } = useLocale();
   const closeSheet = useCloseSheet();
   const [selectedIds, setSelectedIds] = useState(initialIds);
-  const select = (ids: string[]): void => {
+  const selectStudents = (ids: string[]): void => {
     setSelectedIds(ids);
     onChange(ids);
   };
-  const toggle = (id: string): void =>
-    select(
+  const toggleStudent = (id: string): void =>
+    selectStudents(
       selectedIds.includes(id)
         ? selectedIds.filter((selectedId) => selectedId !== id)
         : [...selectedIds, id],
@@ -67,14 +67,14 @@ function ParticipantSheet({
           isCompact
           variant="secondary"
           label={t('tools.selectAll')}
-          onPress={() => select(presentIds)}
+          onPress={() => selectStudents(presentIds)}
         />
         <Button
           fill
           isCompact
           variant="secondary"
           label={t('tools.selectNone')}
-          onPress={() => select([])}
+          onPress={() => selectStudents([])}
         />
       </Row>
       <Row wrap>
@@ -84,7 +84,7 @@ function ParticipantSheet({
             label={formatNameWithStatus({ name, status }, { t })}
             disabled={status !== 'present'}
             isSelected={selectedIds.includes(student.id)}
-            onPress={() => toggle(student.id)}
+            onPress={() => toggleStudent(student.id)}
           />
         ))}
       </Row>

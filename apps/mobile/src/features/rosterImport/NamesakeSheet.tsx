@@ -40,7 +40,7 @@ export function NamesakeSheet({
     )
     .slice(0, MAX_FIELD_COUNT);
 
-  const save = (): void => {
+  const submitForm = (): void => {
     const firstNameByKey = new Map([...textByKey].map(([key, text]) => [key, text.trim()]));
     const remainingKeys = findAlikeKeys(firstNameByKey);
     setAlikeKeys(remainingKeys);
@@ -54,7 +54,7 @@ export function NamesakeSheet({
       title={t('rosterImport.namesakes.title')}
       message={t('rosterImport.namesakes.message')}
       isDirty={textByKey.size > 0}
-      onSubmit={save}
+      onSubmit={submitForm}
     >
       <Button
         isCompact

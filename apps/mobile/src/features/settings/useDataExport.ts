@@ -28,14 +28,14 @@ export function useDataExport(token: string): DataExportState {
   useFocusEffect(
     useCallback(() => {
       // A failed refresh keeps the last known state; the buttons report their own failures.
-      const refresh = (): void =>
+      const refreshExport = (): void =>
         void api.getLatestExport(token).then(
           (body) => setDataExport(body.export),
           () => {},
         );
-      refresh();
+      refreshExport();
       if (!isPreparing) return;
-      const interval = setInterval(refresh, POLL_INTERVAL_MS);
+      const interval = setInterval(refreshExport, POLL_INTERVAL_MS);
       return () => clearInterval(interval);
     }, [api, token, isPreparing]),
   );

@@ -37,19 +37,19 @@ async function writeTrack(file: File, beeps: readonly Beep[]): Promise<void> {
 function waitForStatus(player: AudioPlayer, isExpected: () => boolean): Promise<void> {
   return new Promise((resolve, reject) => {
     if (isExpected()) return resolve();
-    const settle = (error?: Error): void => {
+    const settlePromise = (error?: Error): void => {
       clearTimeout(timeout);
       subscription.remove();
       if (error) reject(error);
       else resolve();
     };
     const timeout = setTimeout(
-      () => settle(new Error(`Player status timed out after ${STATUS_TIMEOUT_MS} ms`)),
+      () => settlePromise(new Error(`Player status timed out after ${STATUS_TIMEOUT_MS} ms`)),
       STATUS_TIMEOUT_MS,
     );
     const subscription = player.addListener('playbackStatusUpdate', ({ error }) => {
-      if (error) settle(new Error(`Playback failed: ${error}`));
-      else if (isExpected()) settle();
+      if (error) settlePromise(new Error(`Playback failed: ${error}`));
+      else if (isExpected()) settlePromise();
     });
   });
 }

@@ -10,20 +10,20 @@ export const deviceVolume: VolumeMonitor = {
   subscribe(listener) {
     let volume = 1;
     let isSubscribed = true;
-    const notify = (): void => {
+    const notifyListener = (): void => {
       if (isSubscribed) listener(isSilentSwitchOn || volume === 0);
     };
     const setVolume = (result: { volume: number; type?: string }): void => {
       // Android reports every stream; iOS has one, with no type.
       if (result.type && result.type !== 'music') return;
       volume = result.volume;
-      notify();
+      notifyListener();
     };
     const subscriptions = [
       addVolumeListener(setVolume),
       addSilentListener(({ isMuted }) => {
         isSilentSwitchOn = isMuted;
-        notify();
+        notifyListener();
       }),
       // Android sends no volume event while the app is in the background.
       AppState.addEventListener('change', () => void getVolume().then(setVolume)),

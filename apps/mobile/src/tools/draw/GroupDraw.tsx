@@ -58,7 +58,7 @@ export function GroupDraw({ context, modeControl }: GroupDrawProps): ReactElemen
     groups.length > 0 ? !groupedEntries.includes(entry) : entry.status !== 'present',
   );
 
-  const draw = (): void =>
+  const recordDraw = (): void =>
     writer.record(t('draw.undoDraw'), [
       writer.buildInstanceChange({
         settings: { ...settings, groups: drawGroups(presentIds, groupCount) },
@@ -116,7 +116,7 @@ export function GroupDraw({ context, modeControl }: GroupDrawProps): ReactElemen
             icon="dice-multiple-outline"
             label={t(groups.length > 0 ? 'draw.drawAgain' : 'draw.drawGroups')}
             disabled={hasTooFewStudents}
-            onPress={draw}
+            onPress={recordDraw}
           />
         </>
       }

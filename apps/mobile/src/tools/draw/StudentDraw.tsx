@@ -32,7 +32,7 @@ export function StudentDraw({ context, modeControl }: StudentDrawProps): ReactEl
       writer.buildInstanceChange({ settings: { ...settings, drawnStudentIds } }),
     ]);
 
-  const draw = (): void => {
+  const recordDraw = (): void => {
     // A double tap would spend a student's turn without showing the name.
     if (isAnimating) return;
     const candidateIds = listStudentIds(candidates);
@@ -54,7 +54,7 @@ export function StudentDraw({ context, modeControl }: StudentDrawProps): ReactEl
             icon="dice-5-outline"
             label={t(drawnIds.length > 0 ? 'draw.drawAgain' : 'draw.drawStudent')}
             disabled={candidates.length === 0}
-            onPress={draw}
+            onPress={recordDraw}
           />
         </>
       }

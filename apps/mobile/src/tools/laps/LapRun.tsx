@@ -39,7 +39,7 @@ export function LapRun({
   const store = useAppStore();
   const writer = useToolWriter(context);
 
-  const finish = async (): Promise<void> => {
+  const finishRun = async (): Promise<void> => {
     const isConfirmed = await sheets.confirm({
       title: t('laps.run.finishTitle'),
       message: t('laps.run.finishMessage'),
@@ -79,7 +79,7 @@ export function LapRun({
         <>
           <UndoButton scopeId={instance.id} />
           <PauseButton clock={clock} isIconOnly />
-          <Button icon="stop" label={t('common.finish')} onPress={finish} />
+          <Button icon="stop" label={t('common.finish')} onPress={finishRun} />
         </>
       }
     >

@@ -50,7 +50,7 @@ export function LapsSetup({ context, clock, onClose }: LapsSetupProps): ReactEle
   const hasStarted = clock.status !== 'idle';
   const participants = filterPresent(filterParticipants(context.roster, settings.participantIds));
 
-  const save = (): void => {
+  const saveSettings = (): void => {
     const { lapDistanceM, masPercent } = settings;
     const resultChanges = results.map(({ studentId, payload }) =>
       writer.buildResultChange(studentId, 'lap', { ...payload, lapDistanceM, masPercent }),
@@ -61,7 +61,12 @@ export function LapsSetup({ context, clock, onClose }: LapsSetupProps): ReactEle
   };
 
   const footer = hasStarted ? (
-    <Button fill label={t('common.save')} disabled={participants.length === 0} onPress={save} />
+    <Button
+      fill
+      label={t('common.save')}
+      disabled={participants.length === 0}
+      onPress={saveSettings}
+    />
   ) : (
     <Button
       fill

@@ -39,7 +39,7 @@ export function ControlCodesSheet({
       maxCount: MAX_CONTROL_COUNT,
     });
 
-  const submit = (): void => {
+  const submitForm = (): void => {
     setWasSubmitted(true);
     if (error) return;
     closeSheet();
@@ -50,7 +50,7 @@ export function ControlCodesSheet({
     <FormSheet
       title={t(isAdding ? 'orienteering.controls.add' : 'orienteering.controls.edit')}
       isDirty={text !== initialText}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <TextField
         autoFocus
@@ -63,7 +63,7 @@ export function ControlCodesSheet({
         maxLength={MAX_TEXT_LENGTH}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </FormSheet>
   );

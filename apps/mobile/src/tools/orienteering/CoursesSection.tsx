@@ -105,7 +105,7 @@ function CourseSheet({ course, controls, onSave, onDelete }: CourseSheetProps): 
 
   const toggleControl = (controlId: string): void =>
     setControlIds((ids) => [...toggleMember(new Set(ids), controlId)]);
-  const submit = (): void => {
+  const submitForm = (): void => {
     setWasSubmitted(true);
     if (controlIds.length === 0) return;
     closeSheet();
@@ -126,7 +126,7 @@ function CourseSheet({ course, controls, onSave, onDelete }: CourseSheetProps): 
       title={t('orienteering.course', { name })}
       message={t('orienteering.courses.pick')}
       isDirty={controlIds !== course.controlIds}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       {wasSubmitted && controlIds.length === 0 && (
         <Banner tone="danger" message={t('orienteering.courses.empty')} />

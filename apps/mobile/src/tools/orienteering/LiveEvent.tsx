@@ -44,7 +44,7 @@ export function LiveEvent({
   const { instanceId, roster } = context;
   const courses = resolveCourses(settings.courses, controls);
 
-  const finish = async (): Promise<void> => {
+  const finishEvent = async (): Promise<void> => {
     const results = selectInstanceResults(store.getState(), instanceId);
     const names = joinNames(listUnfinishedParticipants(listStartedParticipants(results, roster)));
     const isConfirmed = await sheets.confirm({
@@ -77,7 +77,7 @@ export function LiveEvent({
         <>
           <UndoButton scopeId={instanceId} />
           <PauseButton clock={clock} isIconOnly />
-          <Button icon="stop" label={t('common.finish')} onPress={finish} />
+          <Button icon="stop" label={t('common.finish')} onPress={finishEvent} />
         </>
       }
     >

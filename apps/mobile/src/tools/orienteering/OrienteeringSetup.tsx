@@ -69,7 +69,7 @@ export function OrienteeringSetup({
   const setTimeLimit = (minutes: number): void =>
     updateSettings({ timeLimitS: minutes * 60 || null });
 
-  const start = (): Promise<void> => {
+  const startEvent = (): Promise<void> => {
     const startedSettings = {
       ...settings,
       teamIds: settings.teamIds ? teams.map(({ id }) => id) : null,
@@ -104,7 +104,7 @@ export function OrienteeringSetup({
             label={t('common.start')}
             disabled={controls.length === 0 || participants.length === 0}
             isLoading={clock.isStarting}
-            onPress={start}
+            onPress={startEvent}
           />
         )
       }

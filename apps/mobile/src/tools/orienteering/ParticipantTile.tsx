@@ -62,7 +62,7 @@ export function ParticipantTile({
   const unfinishedRun = result && findUnfinishedRun(result.payload);
   const isOverdue = useIsOverdue(timerState, unfinishedRun, settings.timeLimitS);
 
-  const start = (): void => {
+  const startParticipant = (): void => {
     if (getTimerStatus(timerState) !== 'running') {
       showToast(t('orienteering.run.paused'), 'warning');
       return;
@@ -96,7 +96,7 @@ export function ParticipantTile({
       }
       tone={tone}
       icon={icon}
-      onPress={result ? () => sheets.open(<RunSheet result={result} />) : start}
+      onPress={result ? () => sheets.open(<RunSheet result={result} />) : startParticipant}
     >
       {team && (
         <Column gap="xs" align="center" style={styles.line}>

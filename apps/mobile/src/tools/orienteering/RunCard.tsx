@@ -57,23 +57,23 @@ export function RunCard({ run, payload, editor }: RunCardProps): ReactElement {
     )
     .filter(({ status }) => mode === 'setCourse' || status === 'wrong');
 
-  const punch = (control: CourseControl): void =>
+  const recordPunch = (control: CourseControl): void =>
     editor.updateRun(run.id, (stored) =>
       isTimed
         ? addTimedPunch(stored, control, editor.getOffsetS())
         : addCardPunches(stored, [control]),
     );
-  const remove = (control: CourseControl): void =>
+  const deletePunch = (control: CourseControl): void =>
     editor.updateRun(run.id, (stored) => removePunch(stored, control.id));
 
   const handlePress = ({ control, splitS }: ControlEvaluation): void => {
-    if (!hasPunch(run, control.id)) return punch(control);
-    if (splitS === null) return remove(control);
+    if (!hasPunch(run, control.id)) return recordPunch(control);
+    if (splitS === null) return deletePunch(control);
     // A timed punch cannot be entered again, so a second tap asks before it is removed.
     const repeatItem = {
       label: t('orienteering.card.punchAgain'),
       icon: 'repeat' as const,
-      onPress: () => punch(control),
+      onPress: () => recordPunch(control),
     };
     sheets.openMenu({
       title: `${t('orienteering.control', { code: control.code })} · ${formatDuration(splitS)}`,
@@ -83,7 +83,7 @@ export function RunCard({ run, payload, editor }: RunCardProps): ReactElement {
           label: t('orienteering.card.removePunch'),
           icon: 'close',
           isDestructive: true,
-          onPress: () => remove(control),
+          onPress: () => deletePunch(control),
         },
       ],
     });

@@ -72,12 +72,12 @@ export function ScoreSheet({ context, settings, onEditSettings }: ScoreSheetProp
       lateArrivalMenus.chooseTeam(entry, (team) => writer.addMember(team, entry.name)),
     );
 
-  const leave = (): void => {
+  const closeScreen = (): void => {
     writer.refreshResults();
     navigateBack();
   };
 
-  const footer = <UndoDoneFooter scopeId={context.instanceId} onDone={leave} />;
+  const footer = <UndoDoneFooter scopeId={context.instanceId} onDone={closeScreen} />;
   const availableEntries = entries.filter((entry) => !entry.unavailableLabel);
 
   return (
@@ -97,7 +97,7 @@ export function ScoreSheet({ context, settings, onEditSettings }: ScoreSheetProp
           <IconButton icon="tune-variant" label={t('tools.settings')} onPress={onEditSettings} />
         </>
       }
-      onBack={leave}
+      onBack={closeScreen}
       isScrollable={view === 'ranking'}
       footer={view === 'ranking' && footer}
     >

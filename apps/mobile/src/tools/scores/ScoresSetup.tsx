@@ -56,7 +56,7 @@ export function ScoresSetup({ context, onDone }: ScoresSetupProps): ReactElement
   // The mode and the teams are fixed once the sheet exists.
   const needsTeams = !context.instance && settings.mode === 'team';
 
-  const save = (): void => {
+  const saveSettings = (): void => {
     const savedSettings = { ...settings, title: settings.title.trim() };
     // Each Result repeats the title, unit and direction, and its best attempt depends on them.
     const resultChanges = results.flatMap((result) => {
@@ -86,7 +86,7 @@ export function ScoresSetup({ context, onDone }: ScoresSetupProps): ReactElement
           fill
           label={context.instance ? t('common.save') : t('scores.begin')}
           disabled={needsTeams && !selection.selectedSet}
-          onPress={save}
+          onPress={saveSettings}
         />
       }
     >

@@ -19,7 +19,7 @@ export function useToolClock<Instance extends ToolInstanceRow>(
 ): ToolClock<Instance> {
   const { services, store } = useRuntime();
   const writer = useToolWriter(context);
-  const read = (): StoredClock<Instance['settings']> | undefined => {
+  const readClock = (): StoredClock<Instance['settings']> | undefined => {
     const row = selectRow(store.getState(), 'toolInstance', context.instanceId);
     return row && { settings: row.settings, timerState: row.timerState };
   };
@@ -28,19 +28,19 @@ export function useToolClock<Instance extends ToolInstanceRow>(
     sessionId: context.session.id,
     timerState: context.instance?.timerState ?? null,
     getSoundSchedule: context.getSoundSchedule,
-    read,
+    read: readClock,
     write: (fields) => writer.write([writer.buildInstanceChange(fields)]),
   });
   return {
     ...clock,
     end(changes = []) {
-      const stored = read();
+      const stored = readClock();
       if (!stored?.timerState) return;
       const timerState = endTimer(stored.timerState, services.getNow());
       writer.write([writer.buildInstanceChange({ ...stored, timerState }), ...changes]);
     },
     reset() {
-      const stored = read();
+      const stored = readClock();
       if (stored) writer.write([writer.buildInstanceChange({ ...stored, timerState: null })]);
     },
   };

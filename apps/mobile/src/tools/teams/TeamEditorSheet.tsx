@@ -19,7 +19,7 @@ export function TeamEditorSheet({ team, onSave }: TeamEditorSheetProps): ReactEl
   const [name, setName] = useState(team.name);
   const [color, setColor] = useState(findBibColor(team));
   const isNameMissing = name.trim() === '';
-  const submit = (): void => {
+  const submitForm = (): void => {
     if (isNameMissing) return;
     closeSheet();
     onSave(name.trim(), color);
@@ -28,7 +28,7 @@ export function TeamEditorSheet({ team, onSave }: TeamEditorSheetProps): ReactEl
     <FormSheet
       title={t('teams.editTeam', { team: team.name })}
       isDirty={name !== team.name || color !== findBibColor(team)}
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <TextField
         label={t('teams.teamName')}
@@ -36,7 +36,7 @@ export function TeamEditorSheet({ team, onSave }: TeamEditorSheetProps): ReactEl
         value={name}
         error={isNameMissing ? t('common.required') : undefined}
         onChangeText={setName}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <Field label={t('teams.bibColor')}>
         <Row wrap role="radiogroup" aria-label={t('teams.bibColor')}>

@@ -13,7 +13,7 @@ import { getTimerSoundSchedule } from './timerSettings';
 export function TimerTabScreen(): ReactElement {
   const store = useAppStore();
   const { settings, timerState } = useAppSelector((state) => state.deviceTimer);
-  const write = (fields: Partial<DeviceTimer>): void => {
+  const writeTimer = (fields: Partial<DeviceTimer>): void => {
     store.dispatch(deviceTimerChanged(fields));
   };
   const clock = useClock({
@@ -22,15 +22,15 @@ export function TimerTabScreen(): ReactElement {
     timerState,
     getSoundSchedule: getTimerSoundSchedule,
     read: () => store.getState().deviceTimer,
-    write,
+    write: writeTimer,
   });
   return (
     <TimerScreen
       header={{ isTab: true }}
       clock={clock}
       settings={settings}
-      onSave={(savedSettings) => write({ settings: savedSettings })}
-      onReset={() => write({ timerState: null })}
+      onSave={(savedSettings) => writeTimer({ settings: savedSettings })}
+      onReset={() => writeTimer({ timerState: null })}
     />
   );
 }

@@ -41,7 +41,7 @@ export function MatchScoreSheet({
     });
   };
 
-  const submit = (): void => {
+  const submitForm = (): void => {
     const [homeScore, awayScore] = SIDES.map(getScore);
     if (activeSide === 'home') {
       setActiveSide('away');
@@ -61,7 +61,7 @@ export function MatchScoreSheet({
       submitLabel={
         activeSide === 'home' ? t('common.keypad.next', { name: teams.away.name }) : undefined
       }
-      onSubmit={submit}
+      onSubmit={submitForm}
     >
       <Column gap="sm">
         <Row role="radiogroup" aria-label={t('tournament.finalScore')}>

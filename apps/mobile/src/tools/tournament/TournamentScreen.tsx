@@ -49,7 +49,7 @@ function TournamentBoard({ context, instance }: TournamentBoardProps): ReactElem
   const playedCount = tournament.matches.filter((match) => match.status === 'done').length;
   const MatchesView = isChallenge ? ChallengeHistoryView : FixturesView;
 
-  const leave = (): void => {
+  const closeScreen = (): void => {
     writer.refreshResults();
     navigateBack();
   };
@@ -66,11 +66,11 @@ function TournamentBoard({ context, instance }: TournamentBoardProps): ReactElem
       actions={
         <IconButton icon="tune-variant" label={t('tournament.options')} onPress={openMenu} />
       }
-      onBack={leave}
+      onBack={closeScreen}
       footer={
         <>
           <UndoButton scopeId={instance.id} />
-          <Button variant="secondary" icon="check" label={t('common.done')} onPress={leave} />
+          <Button variant="secondary" icon="check" label={t('common.done')} onPress={closeScreen} />
         </>
       }
     >

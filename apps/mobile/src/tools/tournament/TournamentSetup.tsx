@@ -74,7 +74,7 @@ export function TournamentSetup({ context }: { context: TournamentContext }): Re
       teams.some((team) => isRankedIn(challenge, team)),
   );
 
-  const start = (): void => {
+  const startTournament = (): void => {
     const draft = {
       settings: { ...settings, poolCount },
       teams,
@@ -100,7 +100,7 @@ export function TournamentSetup({ context }: { context: TournamentContext }): Re
           icon="tournament"
           label={canStart ? startLabel : t('common.start')}
           disabled={!canStart}
-          onPress={start}
+          onPress={startTournament}
         />
       }
     >

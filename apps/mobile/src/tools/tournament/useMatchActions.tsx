@@ -39,13 +39,13 @@ export function useMatchActions({ getState, update }: TournamentWriter): MatchAc
   const getLatest = (match: Match): Match =>
     getState().matches.find(({ id }) => id === match.id) ?? match;
 
-  const start = (match: Match): void => {
+  const startMatch = (match: Match): void => {
     const { matches, settings } = getState();
     const courtNumber = findFreeCourt(matches, settings.courtCount, match.courtNumber);
     saveMatch({ ...match, status: 'live', homeScore: 0, awayScore: 0, courtNumber });
   };
 
-  const erase = async (match: Match): Promise<void> => {
+  const eraseScore = async (match: Match): Promise<void> => {
     const { format } = getState().settings;
     const isConfirmed = await sheets.confirm({
       title: t('tournament.clearMatchTitle'),
@@ -64,13 +64,13 @@ export function useMatchActions({ getState, update }: TournamentWriter): MatchAc
 
   const getSecondaryAction = (match: Match) => {
     if (match.status !== 'scheduled')
-      return { label: t('tournament.clearMatch'), onPress: () => void erase(match) };
+      return { label: t('tournament.clearMatch'), onPress: () => void eraseScore(match) };
     if (findBlockingTeamId(getState(), match)) return undefined;
-    return { label: t('tournament.playNow'), onPress: () => start(match) };
+    return { label: t('tournament.playNow'), onPress: () => startMatch(match) };
   };
 
   return {
-    start,
+    start: startMatch,
     changeScore(match, side, change) {
       const latest = getLatest(match);
       const score = (latest[`${side}Score`] ?? 0) + change;

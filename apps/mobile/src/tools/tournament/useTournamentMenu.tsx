@@ -70,7 +70,7 @@ export function useTournamentMenu(
     );
   };
 
-  const restart = async (): Promise<void> => {
+  const restartTournament = async (): Promise<void> => {
     const isConfirmed = await sheets.confirmDeletion({
       title: t('tournament.restartTitle'),
       message: t('tournament.restartMessage'),
@@ -97,7 +97,7 @@ export function useTournamentMenu(
           label: t('tournament.restart'),
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: () => void restart(),
+          onPress: () => void restartTournament(),
         },
       ],
     });
