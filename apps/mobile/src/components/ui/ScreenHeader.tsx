@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '@/hooks/useLocale';
+import { BackInterceptor } from './BackInterceptor';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -15,6 +16,7 @@ export interface ScreenHeaderProps {
   titleOverlay?: ReactNode;
   /** A tab's screen has a large title and no back button. */
   isTab?: boolean;
+  /** Replaces popping the route, for the header's button and Android's; iOS's swipe is disabled. */
   onBack?: () => void;
 }
 
@@ -30,12 +32,15 @@ export function ScreenHeader({
   actions,
   titleOverlay,
   isTab,
-  onBack = navigateBack,
+  onBack,
 }: ScreenHeaderProps): ReactElement {
   const { t } = useLocale();
   return (
     <Row gap="md">
-      {!isTab && <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack} />}
+      {!isTab && (
+        <IconButton icon="chevron-left" label={t('common.back')} onPress={onBack ?? navigateBack} />
+      )}
+      {onBack && <BackInterceptor onBack={onBack} />}
       <Column gap="none" justify="center" fill style={styles.title}>
         {overline ? (
           <Text variant="overline" color="textSecondary" numberOfLines={1}>
