@@ -1,15 +1,8 @@
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import {
-  BackHandler,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-} from 'react-native';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, IconButton, Row, Text } from '@/components/ui';
+import { Column, FormScrollView, IconButton, Row, Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { createThemedStyles, radius, sizes, spacing } from '@/theme';
 import { useCloseSheet } from './sheetContext';
@@ -43,10 +36,7 @@ export function Sheet({ title, message, children, footer, onDismiss }: SheetProp
   }, []);
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}
-    >
+    <View style={[styles.backdrop, { paddingTop: insets.top + spacing.xl }]}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -69,17 +59,17 @@ export function Sheet({ title, message, children, footer, onDismiss }: SheetProp
           </Column>
           <IconButton icon="close" variant="plain" label={t('common.close')} onPress={dismiss} />
         </Row>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={styles.content}>
           {message ? <Text color="textSecondary">{message}</Text> : null}
           {children}
-        </ScrollView>
+        </FormScrollView>
         {footer && (
           <Column gap="sm" style={styles.footer}>
             {footer}
           </Column>
         )}
       </Animated.View>
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,8 +1,9 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView, type Edge } from 'react-native-safe-area-context';
 import { createThemedStyles, sizes, spacing } from '@/theme';
 import { Row } from './Flex';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const TAB_EDGES: Edge[] = ['top', 'left', 'right'];
@@ -36,41 +37,35 @@ export function Screen({
   const styles = useStyles();
   const column = [styles.column, !isWide && styles.narrow];
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <SafeAreaView edges={headerProps.isTab ? TAB_EDGES : STACK_EDGES} style={styles.fill}>
-        {title !== undefined && (
-          <View style={[column, styles.header]}>
-            <ScreenHeader title={title} {...headerProps} />
-          </View>
-        )}
-        <View style={column}>
-          <ScreenAccessory />
+    <SafeAreaView edges={headerProps.isTab ? TAB_EDGES : STACK_EDGES} style={styles.screen}>
+      {title !== undefined && (
+        <View style={[column, styles.header]}>
+          <ScreenHeader title={title} {...headerProps} />
         </View>
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.scrollContent]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={[column, styles.fixedContent, !footer && styles.bottomPadding]}>
-            {children}
-          </View>
-        )}
-        {footer && (
-          <Row align="stretch" style={[column, styles.footer]}>
-            {footer}
-          </Row>
-        )}
-      </SafeAreaView>
-    </KeyboardAvoidingView>
+      )}
+      <View style={column}>
+        <ScreenAccessory />
+      </View>
+      {isScrollable ? (
+        <FormScrollView contentContainerStyle={[column, styles.scrollContent]}>
+          {children}
+        </FormScrollView>
+      ) : (
+        <View style={[column, styles.fixedContent, !footer && styles.bottomPadding]}>
+          {children}
+        </View>
+      )}
+      {footer && (
+        <Row align="stretch" style={[column, styles.footer]}>
+          {footer}
+        </Row>
+      )}
+    </SafeAreaView>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  fill: { flex: 1 },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: spacing.lg },
   narrow: { maxWidth: sizes.contentMaxWidth },
   header: { paddingVertical: spacing.md },

@@ -7,6 +7,7 @@ export { Chip, ChipGroup } from './ChipGroup';
 export { EmptyState, LoadingState } from './EmptyState';
 export { Field } from './Field';
 export { Column, Row } from './Flex';
+export { FormScrollView } from './FormScrollView';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { ListRow } from './ListRow';

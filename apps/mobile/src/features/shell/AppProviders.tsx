@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { persistDeviceState } from '@/state/deviceState';
 import type { Runtime } from '@/state/runtime';
+import { KeyboardFrame } from './KeyboardFrame';
 import { PreferencesProvider } from './PreferencesProvider';
 
 export function AppProviders({
@@ -18,7 +19,9 @@ export function AppProviders({
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
         <PreferencesProvider>
-          <GestureHandlerRootView>{children}</GestureHandlerRootView>
+          <GestureHandlerRootView>
+            <KeyboardFrame>{children}</KeyboardFrame>
+          </GestureHandlerRootView>
         </PreferencesProvider>
       </Provider>
     </RuntimeContext>
