@@ -83,3 +83,12 @@ test('the lock screen passes to the remaining track', async () => {
   second.track.release();
   expect(second.player.setActiveForLockScreen).toHaveBeenCalledTimes(1);
 });
+
+test('a second playback does not set the audio mode again', async () => {
+  const { track } = await loadTrack();
+  await track.playFrom(0);
+  jest.mocked(setAudioModeAsync).mockClear();
+  await track.playFrom(5);
+  track.release();
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
+});

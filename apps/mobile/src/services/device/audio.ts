@@ -1,5 +1,10 @@
 import { renderBeepTrack, type Beep } from '@chalkline/domain';
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import {
+  createAudioPlayer,
+  setAudioModeAsync,
+  type AudioPlayer,
+  type InterruptionMode,
+} from 'expo-audio';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { AudioService, AudioTrack, TrackRequest } from '../types';
@@ -12,6 +17,7 @@ const MIN_PLAYED_S = 0.01;
 /** The loaded players that silence other apps, oldest first. The oldest holds the lock screen. */
 const titleByExclusivePlayer = new Map<AudioPlayer, string>();
 let trackDirectory: Directory | undefined;
+let appliedInterruptionMode: InterruptionMode | undefined;
 
 /** The first call deletes the tracks of a process that was killed. */
 function getTrackDirectory(): Directory {
@@ -54,13 +60,19 @@ function waitForStatus(player: AudioPlayer, isExpected: () => boolean): Promise<
   });
 }
 
-/** The mode is global to the app, so one exclusive track makes every track exclusive. */
-function applyAudioMode(): Promise<void> {
-  return setAudioModeAsync({
+/**
+ * The mode is global to the app, so one exclusive track makes every track exclusive. It is set on
+ * change only: on Android each call turns the speakerphone on, and playback retries during a call.
+ */
+async function applyAudioMode(): Promise<void> {
+  const interruptionMode = titleByExclusivePlayer.size > 0 ? 'doNotMix' : 'mixWithOthers';
+  if (interruptionMode === appliedInterruptionMode) return;
+  await setAudioModeAsync({
     playsInSilentMode: true,
     shouldPlayInBackground: true,
-    interruptionMode: titleByExclusivePlayer.size > 0 ? 'doNotMix' : 'mixWithOthers',
+    interruptionMode,
   });
+  appliedInterruptionMode = interruptionMode;
 }
 
 /** Android stops background playback after about 3 minutes unless a player holds the lock screen. */
