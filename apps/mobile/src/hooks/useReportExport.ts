@@ -44,7 +44,7 @@ export function useReportExport(): ReportExport {
 
   const printReport = (report: Report): Promise<void> =>
     createPdf(report)
-      .then((uri) => printer.printPdf(uri).catch(() => offerToShare(uri)))
+      .then((uri) => printer.printPdf(uri, report.orientation).catch(() => offerToShare(uri)))
       .catch(showFailure);
 
   const shareFile = (uri: Promise<string>, mimeType: string): void => {

@@ -18,7 +18,7 @@ export interface Printer {
   /** Renders `report` to a PDF file and returns its URI. */
   createPdf: (report: Report, fileName: string) => Promise<string>;
   /** Resolves when printed or cancelled; rejects when no print service is available. */
-  printPdf: (uri: string) => Promise<void>;
+  printPdf: (uri: string, orientation: Report['orientation']) => Promise<void>;
 }
 
 export interface FileSharing {

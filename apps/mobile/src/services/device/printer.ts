@@ -12,15 +12,17 @@ export const devicePrinter: Printer = {
     const { uri } = await printToFileAsync({
       html: renderReportHtml(report),
       margins: PAGE_MARGINS,
+      // Android's WebView applies the system font scale by default, which breaks the pagination.
+      textZoom: 100,
       ...getPageSize(report),
     });
     const destination = prepareExportFile(fileName);
     await new File(uri).move(destination);
     return destination.uri;
   },
-  async printPdf(uri) {
+  async printPdf(uri, orientation) {
     try {
-      await printAsync({ uri });
+      await printAsync({ uri, orientation });
     } catch (error) {
       const isCancelled =
         error instanceof Error && 'code' in error && error.code === CANCELLED_ERROR_CODE;
