@@ -4,6 +4,9 @@ import { typography, useTheme, type ColorName } from '@/theme';
 
 export const MAX_FONT_SCALE = 1.5;
 
+// A fixed line height does not shrink with the font, so text that is too tall would drop to 4 pt.
+const NATURAL_LINE_HEIGHT = { lineHeight: undefined };
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -22,7 +25,12 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
-      style={[typography[variant], { color: colors[color], textAlign: align }, style]}
+      style={[
+        typography[variant],
+        { color: colors[color], textAlign: align },
+        style,
+        props.adjustsFontSizeToFit && NATURAL_LINE_HEIGHT,
+      ]}
     />
   );
 }

@@ -4,6 +4,8 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '@/components/ui';
 import { useTheme, type ColorName } from '@/theme';
 
+// The keyboard can reduce the area to nothing, and Android throws on a font size of 0.
+const MIN_DIAMETER = 80;
 const MAX_DIAMETER = 460;
 const DEFAULT_DIAMETER = 240;
 const RADIUS = 47;
@@ -38,7 +40,8 @@ export function TimerDial({
     <View
       style={styles.area}
       onLayout={({ nativeEvent: { layout } }) =>
-        layout.width > 0 && setDiameter(Math.min(MAX_DIAMETER, layout.width, layout.height))
+        layout.width > 0 &&
+        setDiameter(Math.max(MIN_DIAMETER, Math.min(MAX_DIAMETER, layout.width, layout.height)))
       }
     >
       <View aria-hidden style={styles.ring}>
