@@ -11,6 +11,8 @@ const config: ExpoConfig = {
   scheme: 'chalkline',
   version: '1.0.0',
   platforms: ['ios', 'android'],
+  // iPads, and Android tablets from Android 16, ignore this and rotate.
+  orientation: 'portrait',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   backgroundColor: BACKGROUND_COLOR,
@@ -18,6 +20,12 @@ const config: ExpoConfig = {
   android: {
     package: 'app.chalkline.mobile',
     allowBackup: false,
+    // Added by Expo's template and expo-file-system. Files pass through the system's own pickers.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: BACKGROUND_COLOR,
