@@ -16,6 +16,7 @@ if (Platform.OS === 'web') {
   registerApp({ ...createDeviceServices(serverUrl, browserVolume), ...browserServices });
 } else {
   // The phone reaches the server on the computer from which it loaded the bundle.
-  const [host] = (Constants.expoConfig?.hostUri ?? 'localhost').split(':');
+  // Expo Go sets `hostUri`; a debug build has only the `location` of @expo/metro-runtime.
+  const [host] = (Constants.expoConfig?.hostUri ?? location.host).split(':');
   registerApp(createDeviceServices(`http://${host}:${SERVER_PORT}`, getPhoneVolume()));
 }
