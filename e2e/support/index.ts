@@ -9,11 +9,7 @@ import { api, type Account } from './account';
 import { SERVER_URL } from './addresses';
 import { Device, type DeviceOptions } from './device';
 
-export {
-  buildClassFixture,
-  buildSwimSteps,
-  pushChanges,
-} from '../../apps/mobile/dev/testing/fixtures';
+export { buildClassFixture, buildSwimSteps } from '../../apps/mobile/dev/testing/fixtures';
 export { api, createAccount, readResetCode } from './account';
 export type { Device };
 export { expect };

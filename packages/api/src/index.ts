@@ -1,8 +1,3 @@
-export { ApiError, type ApiErrorKind } from './apiError';
-export {
-  createApiClient,
-  REQUEST_TIMEOUT_MS,
-  type ApiClient,
-  type ApiClientOptions,
-} from './client';
+export { ApiError } from './apiError';
+export { createApiClient, REQUEST_TIMEOUT_MS, type ApiClient } from './client';
 export type * from './types';

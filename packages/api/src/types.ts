@@ -12,17 +12,17 @@ export type SessionRow = Schemas['SessionRow'];
 export type ResultRow = Schemas['ResultRow'];
 export type SwimStepRow = Schemas['SwimStepRow'];
 export type ToolInstanceRow = Schemas['ToolInstanceRow'];
-export type ObservationGridRow = Schemas['ObservationGridRow'];
+type ObservationGridRow = Schemas['ObservationGridRow'];
 export type TeamRow = Schemas['TeamRow'];
 export type TournamentRow = Schemas['TournamentRow'];
 export type MatchRow = Schemas['MatchRow'];
 export type OrienteeringControlRow = Schemas['OrienteeringControlRow'];
-export type PunchRow = Schemas['PunchRow'];
+type PunchRow = Schemas['PunchRow'];
 export type TimerPresetRow = Schemas['TimerPresetRow'];
 
 export type TableName = Schemas['TableName'];
 
-export interface RowByTable {
+interface RowByTable {
   class: ClassRow;
   student: StudentRow;
   exemption: ExemptionRow;

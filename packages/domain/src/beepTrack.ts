@@ -1,6 +1,6 @@
 import type { Beep, BeepKind } from './beeps';
 
-export const TRACK_SAMPLE_RATE_HZ = 8_000;
+const TRACK_SAMPLE_RATE_HZ = 8_000;
 
 const BYTES_PER_SAMPLE = 2;
 const WAV_HEADER_SIZE = 44;

@@ -12,7 +12,7 @@ export interface Pool {
 
 export type Pairing = Pick<Match, 'round' | 'homeTeamId' | 'awayTeamId'>;
 
-export const MAX_POOL_SIZE = 10;
+const MAX_POOL_SIZE = 10;
 const MIN_POOL_SIZE = 3;
 const PREFERRED_POOL_SIZE = 5;
 

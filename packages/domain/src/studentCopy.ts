@@ -12,7 +12,7 @@ export interface StudentHistory {
   swimSteps: readonly SwimStepRow[];
 }
 
-export const EMPTY_HISTORY: StudentHistory = { masResults: [], swimSteps: [] };
+const EMPTY_HISTORY: StudentHistory = { masResults: [], swimSteps: [] };
 
 /** Returns the rows of `source` that the student `studentId`, who has `existing`, still lacks. */
 export function copyStudentHistory(

@@ -7,7 +7,7 @@ export interface ColumnLengths {
 }
 
 /** The columns that are printed side by side, with their share of the page width. */
-export type ColumnGroup = { columnIndex: number; widthPercent: number }[];
+type ColumnGroup = { columnIndex: number; widthPercent: number }[];
 
 export interface TableLayout {
   fontSize: number;

@@ -4,7 +4,7 @@ import type { MemoryStorage } from './memoryStorage';
  * A view of `storage` whose multi-key calls are not atomic, as on iOS. `beforeWrite` runs before
  * each key is set or removed, and can reject to fail the call there.
  */
-export function interceptWrites(
+function interceptWrites(
   storage: MemoryStorage,
   beforeWrite: (key: string) => void | Promise<void>,
 ): MemoryStorage {

@@ -1,6 +1,6 @@
 import type { AudioService, AudioTrack, TrackRequest, VolumeMonitor } from '@/services/types';
 
-export interface FakeTrack extends AudioTrack {
+interface FakeTrack extends AudioTrack {
   request: TrackRequest;
   isReleased: boolean;
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles, radius, sizes, spacing, useTheme, type ColorName } from '@/theme';
 import { Row, Text, Touchable } from './ui';
 
-export interface LevelOption {
+interface LevelOption {
   level: number;
   /** Read by screen readers. */
   label: string;

@@ -1,12 +1,7 @@
-export { RosterError, type RosterErrorDetails } from './errors';
+export { RosterError } from './errors';
 export { extractRoster, parseRoster } from './extractRoster';
 export * from './importPlan';
-export {
-  assertRosterSize,
-  MAX_FIRST_NAME_LENGTH,
-  MAX_ROSTER_BYTES,
-  MAX_ROSTER_STUDENTS,
-} from './limits';
+export { assertRosterSize, MAX_FIRST_NAME_LENGTH, MAX_ROSTER_BYTES } from './limits';
 export { assignRosterColumn, detectRosterMapping, swapRosterNames } from './mapping';
 export { findNamesakeIndexes, findNewStudents, matchEarlierStudents } from './matching';
 export { listNameReadings } from './names';

@@ -28,7 +28,7 @@ const HOUR_MS = 3_600_000;
 /** Longer than the server allows. */
 export const INVALID_TITLE = 'x'.repeat(500);
 
-export interface ActionContext {
+interface ActionContext {
   world: World;
   device: SimulatedDevice;
   ledger: Ledger;

@@ -77,7 +77,7 @@ export function groupLinesByLabel(lines: readonly RosterLine[]): Map<string, Ros
 }
 
 /** By default every class is created, and a target class takes its own label, or else the first. */
-export function getSelectedLabels(
+function getSelectedLabels(
   labels: string[],
   { selectedLabels }: ImportDraft,
   targetClass: ClassRow | undefined,

@@ -7,7 +7,7 @@ export type SpeedTestSettings = SpeedTestInstance['settings'];
 export type SpeedTestContext = ToolContext<SpeedTestInstance>;
 export type SpeedTestClock = ToolClock<SpeedTestInstance>;
 
-export const DEFAULT_LAP_DISTANCE_M = 200;
+const DEFAULT_LAP_DISTANCE_M = 200;
 
 /** Returns the participants, and the excused and absent students, who stay visible. */
 export function filterListedStudents(
