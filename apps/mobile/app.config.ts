@@ -44,7 +44,7 @@ const config: ExpoConfig = {
     ],
     '@react-native-community/datetimepicker',
   ],
-  experiments: { reactCompiler: true },
+  experiments: { reactCompiler: true, typedRoutes: true },
 };
 
 export default withGradleProperties(config, (gradleConfig) => {

@@ -9,7 +9,7 @@ const MS_PER_DAY = 86_400_000;
 export interface SessionFixture {
   sessionId: string;
   instanceId: string;
-  url: string;
+  url: `/classes/${string}/sessions/${string}`;
   changes: RowChange[];
 }
 
