@@ -107,3 +107,8 @@ export function buildSwimSteps(studentId: string, stepCount: number): RowChange[
     row: { id: deriveSwimStepId(studentId, stepNo), studentId, stepNo, validatedAt },
   }));
 }
+
+/** Returns the YYYY-MM-DD date that is `dayOffset` days from today. */
+export function getRelativeDate(dayOffset: number): string {
+  return addCalendarDays(toCalendarDate(Date.now()), dayOffset);
+}

@@ -1,7 +1,7 @@
 import type { Row } from '@chalkline/api';
 import { createFakeServer } from '@chalkline/api/dev';
 import { selectClassRows, type ChildTableName, type RowChange } from '@chalkline/sync';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/features/shell/AppProviders';
 import { DEVICE_STATE_KEY, serializeDeviceState } from '@/state/deviceStateFormat';
@@ -90,27 +90,4 @@ export async function renderApp({
     await syncEngine.close({ removeData: 'never' });
   }
   return launchApp(server, services, url);
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function typeOnKeypad(text: string): Promise<void> {
-  for (const key of text) await pressButton(key);
-}
-
-export async function pressRadio(name: string | RegExp): Promise<void> {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-/** Opens the DateField labelled `label` and picks `date`, given as YYYY-MM-DD. */
-export async function pickDate(label: string, date: string): Promise<void> {
-  await pressButton(new RegExp(`^${label}, `));
-  await fillField('YYYY-MM-DD', date);
-  await pressButton('Done');
 }

@@ -1,13 +1,12 @@
-import { addCalendarDays, toCalendarDate } from '@chalkline/domain';
-import { buildClassFixture } from '@dev/testing/fixtures';
-import { fillField, pickDate, pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
+import { buildClassFixture, getRelativeDate } from '@dev/testing/fixtures';
+import { renderApp } from '@dev/testing/renderApp';
 import { buildSessionFixture } from '@dev/testing/sessionFixture';
+import { fillField, pickDate, pressButton, pressRadio } from '@dev/testing/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-const getDate = (dayOffset: number) => addCalendarDays(toCalendarDate(Date.now()), dayOffset);
 const buildRange = (fromOffset: number, toOffset: number) => ({
-  fromDate: getDate(fromOffset),
-  toDate: getDate(toOffset),
+  fromDate: getRelativeDate(fromOffset),
+  toDate: getRelativeDate(toOffset),
 });
 
 /** Alice is excused from yesterday to twelve days ahead. A session took place three days ago. */
@@ -104,14 +103,14 @@ describe('Exemptions', () => {
 
   test('moves the last day when the first day passes it', async () => {
     const { getExemptions } = await openNewExemption();
-    await pickDate('From', getDate(5));
+    await pickDate('From', getRelativeDate(5));
     await pressButton('Save');
     expect(getExemptions(0)).toMatchObject([buildRange(5, 5)]);
   });
 
   test('refuses a last day before the first', async () => {
     const { getExemptions } = await openNewExemption();
-    await pickDate('To', getDate(-2));
+    await pickDate('To', getRelativeDate(-2));
     await pressButton('Save');
     expect(screen.getByText('The last day cannot come before the first.')).toBeOnTheScreen();
     expect(getExemptions(0)).toEqual([]);

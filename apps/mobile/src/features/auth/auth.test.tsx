@@ -1,11 +1,8 @@
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { advanceTime, pressButton, renderApp, TEST_ACCOUNT } from '@dev/testing/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, renderApp, TEST_ACCOUNT } from '@dev/testing/renderApp';
+import { fillField, pressButton } from '@dev/testing/userActions';
+import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-
-async function fillField(label: string, text: string) {
-  await fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function signIn(password = TEST_ACCOUNT.password) {
   await fillField('E-mail', TEST_ACCOUNT.email);

@@ -2,7 +2,8 @@ import { formatStudentName, sortStudents } from '@chalkline/domain';
 import { selectRootRows } from '@chalkline/sync';
 import { buildClassFixture } from '@dev/testing/fixtures';
 import { buildRunUse, buildSessionChanges, buildSwimChanges } from '@dev/testing/historyFixture';
-import { advanceTime, pressButton, renderApp, type RenderedApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp, type RenderedApp } from '@dev/testing/renderApp';
+import { pressButton, pressRadio } from '@dev/testing/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 async function openCopy({ targetStudentCount = 0, isSingleStudent = false } = {}) {
@@ -21,7 +22,7 @@ async function openCopy({ targetStudentCount = 0, isSingleStudent = false } = {}
 }
 
 async function copyToTarget() {
-  await fireEvent.press(await screen.findByRole('radio', { name: '5e B' }));
+  await pressRadio('5e B');
   await pressButton(/^Copy \d/);
   await advanceTime(0);
 }

@@ -1,13 +1,8 @@
 import { selectRootRows } from '@chalkline/sync';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  renderApp,
-  TEST_ACCOUNT,
-} from '@dev/testing/renderApp';
+import { advanceTime, renderApp, TEST_ACCOUNT } from '@dev/testing/renderApp';
 import { buildSessionFixture } from '@dev/testing/sessionFixture';
+import { fillField, pressButton } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 import { signedIn } from '@/state/authSlice';
 

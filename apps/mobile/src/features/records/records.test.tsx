@@ -5,7 +5,8 @@ import {
   buildSessionChanges,
   buildSwimChanges,
 } from '@dev/testing/historyFixture';
-import { advanceTime, pressButton, renderApp, typeOnKeypad } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { pressButton, typeOnKeypad } from '@dev/testing/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 async function openRecord(studentIndex = 0) {

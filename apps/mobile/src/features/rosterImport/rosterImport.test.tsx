@@ -2,7 +2,8 @@ import { formatStudentName, MAX_ROSTER_BYTES, sortStudents } from '@chalkline/do
 import { selectRootRows, type RowChange } from '@chalkline/sync';
 import { buildClassFixture } from '@dev/testing/fixtures';
 import { buildRunUse, buildSessionChanges } from '@dev/testing/historyFixture';
-import { advanceTime, pressButton, renderApp, type RenderedApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp, type RenderedApp } from '@dev/testing/renderApp';
+import { fillField, pressButton } from '@dev/testing/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 const TWO_CLASSES = 'Nom;Prénom;Classe\nMartin;Léa;6e A\nPetit;Hugo;5e B';
@@ -25,7 +26,7 @@ function readClasses(app: RenderedApp) {
 }
 
 async function pasteList(text: string) {
-  await fireEvent.changeText(await screen.findByLabelText('Paste your list'), text);
+  await fillField('Paste your list', text);
 }
 
 async function pickFile(app: RenderedApp, name: string, content: string | Uint8Array) {

@@ -2,13 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { startTimer, toCalendarDate, toTimestamp } from '@chalkline/domain';
 import type { RowChange } from '@chalkline/sync';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import {
-  advanceTime,
-  pressButton,
-  renderApp,
-  skipTime,
-  type RenderedApp,
-} from '@dev/testing/renderApp';
+import { advanceTime, renderApp, skipTime, type RenderedApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { signedOut } from '@/state/authSlice';

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { addCalendarDays, getTimerStatus, toCalendarDate } from '@chalkline/domain';
-import { buildClassFixture } from '@dev/testing/fixtures';
-import { pickDate, pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
+import { getTimerStatus } from '@chalkline/domain';
+import { buildClassFixture, getRelativeDate } from '@dev/testing/fixtures';
+import { renderApp } from '@dev/testing/renderApp';
 import { buildSessionFixture } from '@dev/testing/sessionFixture';
+import { pickDate, pressButton, pressRadio } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
-
-const getDate = (dayOffset: number) => addCalendarDays(toCalendarDate(Date.now()), dayOffset);
 
 async function renderClassWithoutSession(path = '') {
   const { classId, changes } = buildClassFixture({ studentCount: 3 });
@@ -35,7 +34,7 @@ test('resuming does not create a second session', async () => {
   await pressButton('Start session');
   await pressButton('Back');
   await pressButton('Resume session');
-  expect(getSessions()).toMatchObject([{ date: getDate(0) }]);
+  expect(getSessions()).toMatchObject([{ date: getRelativeDate(0) }]);
 });
 
 test('one tap sets the activity', async () => {
@@ -97,15 +96,15 @@ test('a past session opens its tools with the attendance of its date', async () 
 test('an earlier lesson is created on the chosen date', async () => {
   const { getSessions } = await renderClassWithoutSession('/sessions');
   await pressButton('Enter an earlier lesson');
-  await pickDate('Date of the lesson', getDate(-4));
+  await pickDate('Date of the lesson', getRelativeDate(-4));
   await pressButton('Create the session');
-  expect(getSessions()).toMatchObject([{ date: getDate(-4) }]);
+  expect(getSessions()).toMatchObject([{ date: getRelativeDate(-4) }]);
 });
 
 test('a lesson cannot be entered for a future date', async () => {
   const { getSessions } = await renderClassWithoutSession('/sessions');
   await pressButton('Enter an earlier lesson');
-  await pickDate('Date of the lesson', getDate(1));
+  await pickDate('Date of the lesson', getRelativeDate(1));
   await pressButton('Create the session');
   expect(getSessions()).toEqual([]);
 });

@@ -1,9 +1,10 @@
-import { pressButton, renderApp } from '@dev/testing/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '@dev/testing/renderApp';
+import { pressButton, pressRadio } from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
 
 test('the chosen language survives a relaunch', async () => {
   const app = await renderApp({ url: '/settings' });
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Français' }));
+  await pressRadio('Français');
   await app.relaunch('/settings');
   expect(await screen.findByRole('heading', { name: 'Réglages' })).toBeOnTheScreen();
 });

@@ -1,5 +1,6 @@
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { advanceTime, pressButton, renderApp, typeOnKeypad } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { pressButton, typeOnKeypad } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 import { scoresTool } from '@/tools/scores';
 

@@ -1,11 +1,6 @@
 import { buildClassFixture } from '@dev/testing/fixtures';
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  renderApp,
-  TEST_ACCOUNT,
-} from '@dev/testing/renderApp';
+import { advanceTime, renderApp, TEST_ACCOUNT } from '@dev/testing/renderApp';
+import { fillField, pressButton, startClock } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
@@ -19,8 +14,7 @@ async function openLapSettings() {
   const { classId, changes } = buildClassFixture({ studentCount: 2 });
   await renderApp({ changes, url: `/classes/${classId}` });
   await pressButton('Laps');
-  await pressButton('Start');
-  await advanceTime(3_000);
+  await startClock();
   await pressButton('Settings');
 }
 

@@ -1,5 +1,6 @@
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { fillField, pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
+import { fillField, pressButton, pressRadio } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 async function renderClass(getPath: (studentId: string) => string) {

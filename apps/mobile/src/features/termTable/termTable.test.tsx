@@ -1,7 +1,8 @@
 import { buildClassFixture } from '@dev/testing/fixtures';
 import { buildRunUse, buildScoreUse, buildSessionChanges } from '@dev/testing/historyFixture';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderApp } from '@dev/testing/renderApp';
+import { pickDate, pressButton } from '@dev/testing/userActions';
+import { act, screen } from '@testing-library/react-native';
 
 async function openTermTable() {
   const fixture = buildClassFixture({ studentCount: 3 });
@@ -35,12 +36,6 @@ function getNames() {
   return screen.getAllByText(/^A\w+ \w\.$/).map((name) => name.props.children);
 }
 
-async function setDate(label: RegExp, date: string) {
-  await pressButton(label);
-  await fireEvent.changeText(screen.getByLabelText('YYYY-MM-DD'), date);
-  await pressButton('Done');
-}
-
 test('a column sorts from the highest value, with missing values last', async () => {
   await openTermTable();
   await pressButton('Sort by MAS (km/h)');
@@ -63,7 +58,7 @@ test('the activity filter applies to engagement', async () => {
 test('the date filter removes the columns of later sessions', async () => {
   const { exportCsv } = await openTermTable();
   await pressButton(/^Dates/);
-  await setDate(/^To,/, '2025-10-31');
+  await pickDate('To', '2025-10-31');
   await pressButton('Show these dates');
   expect((await exportCsv())[0]).not.toContain('Long jump');
 });
@@ -71,7 +66,7 @@ test('the date filter removes the columns of later sessions', async () => {
 test('an end before the start is refused', async () => {
   await openTermTable();
   await pressButton(/^Dates/);
-  await setDate(/^To,/, '2025-01-01');
+  await pickDate('To', '2025-01-01');
   await pressButton('Show these dates');
   expect(screen.getByText('The end comes before the start.')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { filterResults } from '@chalkline/domain';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { advanceTime, pressButton, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openCounter(labels = ['Passes', 'Shots']) {

@@ -1,5 +1,6 @@
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { advanceTime, pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { pressButton, pressRadio } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 async function openDraw(studentCount: number) {

@@ -1,6 +1,7 @@
 import { filterResults } from '@chalkline/domain';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
+import { pressButton, pressRadio } from '@dev/testing/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openImpacts(excusedIndexes = [1]) {
@@ -21,7 +22,7 @@ async function tapCourt(locationX: number, locationY: number) {
 
 test('a tap places an impact for the selected student', async () => {
   const { studentIds, getResults } = await openImpacts();
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Amir K.' }));
+  await pressRadio('Amir K.');
   await tapCourt(40, 20);
   expect(getResults()).toMatchObject([
     {

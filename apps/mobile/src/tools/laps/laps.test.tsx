@@ -1,16 +1,8 @@
 import { buildClassFixture } from '@dev/testing/fixtures';
 import { buildMasChanges } from '@dev/testing/masFixtures';
-import {
-  advanceTime,
-  pressButton,
-  pressRadio,
-  renderApp,
-  skipTime,
-  typeOnKeypad,
-} from '@dev/testing/renderApp';
+import { renderApp, skipTime } from '@dev/testing/renderApp';
+import { pressButton, pressRadio, startClock, typeOnKeypad } from '@dev/testing/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
-
-const LEAD_IN_MS = 3_000;
 
 /** Adam has a MAS of 12, so his target over the default 200 m is 60 s. Alice has none. */
 async function openLaps() {
@@ -29,11 +21,6 @@ async function openLaps() {
   return { app, fixture, getLaps };
 }
 
-async function start() {
-  await pressButton('Start');
-  await advanceTime(LEAD_IN_MS);
-}
-
 async function timeLaps(name: string, lapTimesS: number[]) {
   for (const timeS of lapTimesS) {
     await skipTime(timeS);
@@ -45,7 +32,7 @@ async function openAdamsLaps() {
   await fireEvent(screen.getByRole('button', { name: /^Adam/ }), 'longPress');
 }
 
-async function finish() {
+async function finishRun() {
   await pressButton('Finish');
   await pressButton('Finish');
 }
@@ -60,7 +47,7 @@ test('400 m at 100% gives a student with a MAS of 12 a target of 120 s', async (
 
 test('a tile shows the lap time, the target and the signed difference', async () => {
   await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [65]);
   expect(
     screen.getByRole('button', { name: 'Adam B., 1:05/1:00, +5 s, Lap 1, too slow' }),
@@ -69,27 +56,27 @@ test('a tile shows the lap time, the target and the signed difference', async ()
 
 test('a student without a MAS is timed without a target', async () => {
   await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Alice', [65]);
   expect(screen.getByRole('button', { name: 'Alice R., 1:05, No MAS, Lap 1' })).toBeOnTheScreen();
 });
 
 test('an excused student cannot be tapped', async () => {
   await openLaps();
-  await start();
+  await startClock();
   expect(screen.getByRole('button', { name: 'Amir K., Excused' })).toBeDisabled();
 });
 
 test('a double tap is not a lap', async () => {
   const { getLaps } = await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [60, 0.4]);
   expect(getLaps()).toEqual([[60]]);
 });
 
 test('undo removes the lap, and the next tap still measures from the start', async () => {
   const { getLaps } = await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [20]);
   await pressButton('Undo Adam B.');
   await timeLaps('Adam', [40]);
@@ -98,7 +85,7 @@ test('undo removes the lap, and the next tap still measures from the start', asy
 
 test('a pause is not part of a lap', async () => {
   const { getLaps } = await openLaps();
-  await start();
+  await startClock();
   await skipTime(30);
   await pressButton('Pause');
   await timeLaps('Adam', [100]);
@@ -110,7 +97,7 @@ test('a pause is not part of a lap', async () => {
 test('with a staggered start, the first tap starts the student', async () => {
   const { getLaps } = await openLaps();
   await pressRadio(/Staggered/);
-  await start();
+  await startClock();
   await timeLaps('Adam', [15, 58]);
   expect(getLaps()).toEqual([[58]]);
 });
@@ -118,9 +105,9 @@ test('with a staggered start, the first tap starts the student', async () => {
 test('finishing leaves no Result for a student who started and ran no lap', async () => {
   const { getLaps } = await openLaps();
   await pressRadio(/Staggered/);
-  await start();
+  await startClock();
   await timeLaps('Adam', [15]);
-  await finish();
+  await finishRun();
   expect(await screen.findByText('No laps timed')).toBeOnTheScreen();
   expect(getLaps()).toEqual([]);
 });
@@ -128,14 +115,14 @@ test('finishing leaves no Result for a student who started and ran no lap', asyn
 test('a tap after the last lap adds none', async () => {
   const { getLaps } = await openLaps();
   await pressButton('Increase Laps');
-  await start();
+  await startClock();
   await timeLaps('Adam', [60, 60]);
   expect(getLaps()).toEqual([[60]]);
 });
 
 test('a missed tap is corrected by splitting the lap', async () => {
   const { getLaps } = await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [124]);
   await openAdamsLaps();
   await pressButton(/^Lap 1/);
@@ -145,7 +132,7 @@ test('a missed tap is corrected by splitting the lap', async () => {
 
 test('an extra tap is corrected by joining two laps', async () => {
   const { getLaps } = await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [20, 41]);
   await openAdamsLaps();
   await pressButton(/^Lap 1/);
@@ -155,9 +142,9 @@ test('an extra tap is corrected by joining two laps', async () => {
 
 test('a lap can be added after the finish', async () => {
   const { getLaps } = await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [60]);
-  await finish();
+  await finishRun();
   await pressButton(/^Adam B., 1 lap/);
   await pressButton('Add a lap');
   await typeOnKeypad('1:02');
@@ -167,7 +154,7 @@ test('a lap can be added after the finish', async () => {
 
 test('correcting the distance updates the targets of laps already timed', async () => {
   await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [75]);
   await pressButton('Settings');
   await pressButton('Increase Lap distance');
@@ -177,7 +164,7 @@ test('correcting the distance updates the targets of laps already timed', async 
 
 test('a run continues after a relaunch', async () => {
   const { app, fixture } = await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [60]);
   await app.relaunch(`/classes/${fixture.classId}`);
   await pressButton('Laps');
@@ -186,9 +173,9 @@ test('a run continues after a relaunch', async () => {
 
 test('the printed student record charts the laps against percentages of MAS', async () => {
   const { app, fixture } = await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [60, 75]);
-  await finish();
+  await finishRun();
   await app.relaunch(`/classes/${fixture.classId}/students/${fixture.studentIds[0]}`);
   await pressButton('Export the folder as a PDF');
   await pressButton('Share the PDF');
@@ -201,9 +188,9 @@ test('the printed student record charts the laps against percentages of MAS', as
 
 test('the CSV export gives each lap in seconds', async () => {
   const { app } = await openLaps();
-  await start();
+  await startClock();
   await timeLaps('Adam', [58, 62]);
-  await finish();
+  await finishRun();
   await pressButton('Print or export');
   await pressButton(/CSV/);
   expect(app.services.createdTexts[0]).toMatch(/Adam B\.,12\.0,60\.0,120\.\d,100,58\.\d,62\.\d/);

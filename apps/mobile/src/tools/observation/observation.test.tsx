@@ -1,6 +1,7 @@
 import { filterResults } from '@chalkline/domain';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { advanceTime, pressButton, renderApp } from '@dev/testing/renderApp';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { fillField, pressButton, pressRadio } from '@dev/testing/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openObservation() {
@@ -24,12 +25,8 @@ async function openQuickStart() {
   return opened;
 }
 
-async function pressRadio(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('radio', { name }));
-}
-
 async function typeCriterion(label: string) {
-  await fireEvent.changeText(await screen.findByLabelText('New criterion'), label);
+  await fillField('New criterion', label);
 }
 
 test('quick start begins with one tap, on three criteria', async () => {

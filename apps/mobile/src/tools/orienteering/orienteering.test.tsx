@@ -1,16 +1,16 @@
 import { filterResults } from '@chalkline/domain';
 import { buildClassFixture } from '@dev/testing/fixtures';
+import { advanceTime, renderApp, skipTime } from '@dev/testing/renderApp';
+import { buildTeamSetChanges } from '@dev/testing/teamSetFixture';
 import {
-  advanceTime,
   fillField,
   pressButton,
+  pressCheckbox,
   pressRadio,
-  renderApp,
-  skipTime,
+  startClock,
   typeOnKeypad,
-} from '@dev/testing/renderApp';
-import { buildTeamSetChanges } from '@dev/testing/teamSetFixture';
-import { fireEvent, screen } from '@testing-library/react-native';
+} from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
 
 const LEAD_IN_S = 3;
 
@@ -44,15 +44,10 @@ async function addControls(codes: string) {
   await pressButton('Save');
 }
 
-async function start() {
-  await pressButton('Start');
-  await advanceTime(LEAD_IN_S * 1000);
-}
-
 async function tapControls(...codes: number[]) {
   for (const code of codes) {
     const name = new RegExp(`^Control ${code}`);
-    await fireEvent.press(await screen.findByRole('checkbox', { name }));
+    await pressCheckbox(name);
   }
 }
 
@@ -104,7 +99,7 @@ describe('punches', () => {
   test("a team's punch writes one row for each present member", async () => {
     const { fixture, getPunches } = await openOrienteering();
     await pressRadio('Teams');
-    await start();
+    await startClock();
     await pressButton(/^Red/);
     await tapControls(31);
     expect(
@@ -116,7 +111,7 @@ describe('punches', () => {
 
   test('a second tap on a control adds no punch', async () => {
     const { getPunches } = await openOrienteering();
-    await start();
+    await startClock();
     await pressButton(/^Adam/);
     await tapControls(31, 31);
     expect(getPunches()).toHaveLength(1);
@@ -124,7 +119,7 @@ describe('punches', () => {
 
   test('undo removes the punch and leaves the clock running', async () => {
     const { getPunches } = await openOrienteering();
-    await start();
+    await startClock();
     await pressButton(/^Adam/);
     await tapControls(31);
     await pressButton('Close');
@@ -139,7 +134,7 @@ describe('punches', () => {
     await addCourse(31, 32);
     await pressRadio('Set course');
     await pressRadio(/Staggered/);
-    await start();
+    await startClock();
     await pressButton(/^Adam/);
     await pressButton(/^Course B/);
     await pressButton(/^Adam/);
@@ -151,7 +146,7 @@ describe('punches', () => {
 
   test('a whole card is ticked after the finish', async () => {
     await openOrienteering();
-    await start();
+    await startClock();
     await skipTime(125);
     await pressButton(/^Alice/);
     await pressButton('Finish now');
@@ -165,7 +160,7 @@ describe('punches', () => {
     await openOrienteering();
     await addCourse(31, 32);
     await pressRadio('Relay score');
-    await start();
+    await startClock();
     await pressButton(/^Adam/);
     await tapControls(31);
     await pressButton('Finish now');
@@ -179,7 +174,7 @@ describe('punches', () => {
 
   test('a control found on an earlier run says so', async () => {
     await openOrienteering();
-    await start();
+    await startClock();
     await pressButton(/^Adam/);
     await tapControls(31);
     await pressButton('Finish now');
@@ -191,7 +186,7 @@ describe('punches', () => {
   test("changing a control's points updates the recorded scores", async () => {
     await openOrienteering();
     await pressRadio('Relay score');
-    await start();
+    await startClock();
     await pressButton(/^Adam/);
     await tapControls(31);
     await pressButton('Close');
@@ -207,7 +202,7 @@ describe('punches', () => {
   test('deleting the only run deletes the Result and its punches', async () => {
     const { getResults, getPunches } = await openOrienteering();
     await pressRadio(/Staggered/);
-    await start();
+    await startClock();
     await pressButton(/^Adam/);
     await pressButton(/^Adam/);
     await tapControls(31);
@@ -224,7 +219,7 @@ describe('time limit', () => {
     const context = await openOrienteering();
     await pressButton('Increase Time limit');
     await pressRadio(/Staggered/);
-    await start();
+    await startClock();
     await skipTime(9.5);
     await pressButton(/^Camille/);
     await skipTime(60);
@@ -256,7 +251,7 @@ describe('time limit', () => {
   test('a mass start loads one track', async () => {
     const { app, getAlarmOffsetsS } = await openOrienteering();
     await pressButton('Increase Time limit');
-    await start();
+    await startClock();
     expect(getAlarmOffsetsS()).toEqual([300]);
     expect(app.services.audio.tracks).toHaveLength(1);
   });
@@ -280,7 +275,7 @@ describe('time limit', () => {
 test("a team's rank reaches each member's record", async () => {
   const { app, fixture } = await openOrienteering();
   await pressRadio('Teams');
-  await start();
+  await startClock();
   await pressButton(/^Blue/);
   await tapControls(31);
   await app.relaunch(`/classes/${fixture.classId}/students/${fixture.studentIds[3]}`);

@@ -1,12 +1,13 @@
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { pressButton, renderApp, typeOnKeypad } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
+import { pressButton, pressRadio, typeOnKeypad } from '@dev/testing/userActions';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 async function openScores(unit = 'Points') {
   const fixture = buildClassFixture({ studentCount: 3, excusedIndexes: [1] });
   const app = await renderApp({ changes: fixture.changes, url: `/classes/${fixture.classId}` });
   await pressButton('Scores');
-  await fireEvent.press(await screen.findByRole('radio', { name: unit }));
+  await pressRadio(unit);
   await pressButton('Enter scores');
   const getValues = () =>
     app.getClassRows('result', fixture.classId).map((result) => result.payload);

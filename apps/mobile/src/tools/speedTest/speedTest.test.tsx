@@ -1,24 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import {
-  advanceTime,
-  pressButton,
-  renderApp,
-  skipTime,
-  typeOnKeypad,
-} from '@dev/testing/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
-
-const LEAD_IN_MS = 3_000;
-
-const selectOption = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('radio', { name }));
+import { renderApp, skipTime } from '@dev/testing/renderApp';
+import { pressButton, pressRadio, startClock, typeOnKeypad } from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
 
 async function openSpeedTest(protocol: RegExp) {
   const fixture = buildClassFixture({ studentCount: 3, excusedIndexes: [1] });
   const app = await renderApp({ changes: fixture.changes, url: `/classes/${fixture.classId}` });
   await pressButton('Speed test');
-  await selectOption(protocol);
+  await pressRadio(protocol);
   const getPayloads = () =>
     app.getClassRows('result', fixture.classId).map((result) => result.payload);
   return { app, getPayloads };
@@ -26,8 +16,7 @@ async function openSpeedTest(protocol: RegExp) {
 
 async function startTest(protocol: RegExp) {
   const speedTest = await openSpeedTest(protocol);
-  await pressButton('Start');
-  await advanceTime(LEAD_IN_MS);
+  await startClock();
   return speedTest;
 }
 
@@ -67,7 +56,7 @@ describe('a progressive test', () => {
     await skipTime(130);
     await pressButton('Adam B.');
     await pressButton('Adam B., 8.5');
-    await selectOption('8.0');
+    await pressRadio('8.0');
     expect(getPayloads()).toMatchObject([{ stage: 1, masKmh: 8 }]);
   });
 
@@ -150,7 +139,7 @@ describe('a timed run', () => {
   test('counted laps with no extra metres are saved as whole laps', async () => {
     const { getPayloads } = await openSpeedTest(/^Half-Cooper/);
     await pressButton(/Enter the distances/);
-    await selectOption('Laps of 200 m');
+    await pressRadio('Laps of 200 m');
     await typeOnKeypad('5');
     await pressButton('Save and hide the keypad');
     await pressButton('See results');

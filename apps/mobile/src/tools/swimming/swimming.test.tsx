@@ -5,8 +5,9 @@ import {
   toCalendarDate,
 } from '@chalkline/domain';
 import { buildClassFixture, buildSwimSteps } from '@dev/testing/fixtures';
-import { advanceTime, pressButton, renderApp } from '@dev/testing/renderApp';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, renderApp } from '@dev/testing/renderApp';
+import { pickDate, pressButton, pressCheckbox, pressRadio } from '@dev/testing/userActions';
+import { screen } from '@testing-library/react-native';
 
 const today = toCalendarDate(Date.now());
 
@@ -30,15 +31,13 @@ async function openSwimming(stepCounts: number[] = []) {
   return { app, getSteps, getPayloads };
 }
 
-async function pressCheckbox(name: string | RegExp) {
-  await fireEvent.press(await screen.findByRole('checkbox', { name }));
+async function toggleStep(name: string | RegExp) {
+  await pressCheckbox(name);
   await advanceTime(0);
 }
 
 async function changeDate(stepNo: number, date: string) {
-  await pressButton(new RegExp(`^Date of step ${stepNo},`));
-  await fireEvent.changeText(screen.getByLabelText('YYYY-MM-DD'), date);
-  await pressButton('Done');
+  await pickDate(`Date of step ${stepNo}`, date);
 }
 
 test('nine steps give neither the badge nor a certificate', async () => {
@@ -51,7 +50,7 @@ test('nine steps give neither the badge nor a certificate', async () => {
 test('the tenth step gives the badge and enables printing', async () => {
   await openSwimming([9]);
   await pressButton('Adam B., 9/10');
-  await pressCheckbox(/^Step 10,/);
+  await toggleStep(/^Step 10,/);
   expect(screen.getByText('VALIDATED')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Print certificate' })).toBeEnabled();
 });
@@ -59,7 +58,7 @@ test('the tenth step gives the badge and enables printing', async () => {
 test("a step writes the student's Result of the session", async () => {
   const { getPayloads } = await openSwimming([2]);
   await pressButton(/^Adam B\./);
-  await pressCheckbox(/^Step 5,/);
+  await toggleStep(/^Step 5,/);
   expect(getPayloads()).toEqual([{ validatedSteps: [1, 2, 5], sessionSteps: [5] }]);
 });
 
@@ -77,7 +76,7 @@ test('validating all ten keeps the earlier dates', async () => {
 test('revoking a step of an earlier date asks first', async () => {
   const { getSteps } = await openSwimming([10]);
   await pressButton(/^Adam B\./);
-  await pressCheckbox(/^Step 3,/);
+  await toggleStep(/^Step 3,/);
   expect(countValidatedSteps(getSteps(0))).toBe(10);
   await pressButton('Revoke');
   await advanceTime(0);
@@ -118,7 +117,7 @@ test('printing all gives a certificate to exactly the students with ten steps', 
 describe('by step', () => {
   async function openStepView(stepCounts?: number[]) {
     const opened = await openSwimming(stepCounts);
-    await fireEvent.press(await screen.findByRole('radio', { name: 'By step' }));
+    await pressRadio('By step');
     return opened;
   }
 
@@ -129,8 +128,8 @@ describe('by step', () => {
 
   test('a second tap revokes the step and removes the Result', async () => {
     const { getSteps, getPayloads } = await openStepView();
-    await pressCheckbox(/^Adam B\./);
-    await pressCheckbox(/^Adam B\./);
+    await toggleStep(/^Adam B\./);
+    await toggleStep(/^Adam B\./);
     expect([countValidatedSteps(getSteps(0)), getPayloads()]).toEqual([0, []]);
   });
 
@@ -149,7 +148,7 @@ describe('by step', () => {
 });
 
 describe('in the student folder', () => {
-  async function openFolder(stepCount: number) {
+  async function openRecord(stepCount: number) {
     const { classId, studentIds, changes } = buildClassFixture({ studentCount: 1 });
     const app = await renderApp({
       changes: [...changes, ...buildSwimSteps(studentIds[0]!, stepCount)],
@@ -159,15 +158,15 @@ describe('in the student folder', () => {
   }
 
   test('a step is validated without a session or a Result', async () => {
-    const { app, classId } = await openFolder(9);
+    const { app, classId } = await openRecord(9);
     await pressButton('Swimming certificate, 9/10');
-    await pressCheckbox(/^Step 10,/);
+    await toggleStep(/^Step 10,/);
     expect(getStepDate(app.getClassRows('swimStep', classId), 10)).toBe(today);
     expect(app.getClassRows('result', classId)).toEqual([]);
   });
 
   test('the certificate prints', async () => {
-    const { app } = await openFolder(10);
+    const { app } = await openRecord(10);
     await pressButton('Swimming certificate, VALIDATED');
     await pressButton('Print certificate');
     expect(app.services.createdReports).toMatchObject([{ sections: [{ layout: 'certificate' }] }]);

@@ -1,6 +1,7 @@
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
 import { buildLateArrival, buildSavedTeamsFixture } from '@dev/testing/teamFixtures';
+import { pressButton, pressCheckbox, pressRadio } from '@dev/testing/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 async function openTeams(options: Parameters<typeof buildClassFixture>[0] = { studentCount: 8 }) {
@@ -25,10 +26,6 @@ async function reuseSavedTeams(excusedIndexes: number[] = []) {
   return opened;
 }
 
-async function pressStudent(name: string) {
-  await fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
-
 test('an excused student is greyed out and not placed', async () => {
   const { getTeamName } = await openTeams({ studentCount: 8, excusedIndexes: [1] });
   await pressButton('Build teams');
@@ -45,15 +42,15 @@ test('fewer students than teams shows an error', async () => {
 
 test('tapping a student and then a team moves the student', async () => {
   const { getTeamName } = await reuseSavedTeams();
-  await pressStudent('Adam B.');
+  await pressCheckbox('Adam B.');
   await pressButton('Move to Blue');
   expect(getTeamName(0)).toBe('Blue');
 });
 
 test('tapping students of two teams swaps them', async () => {
   const { getTeamName } = await reuseSavedTeams();
-  await pressStudent('Adam B.');
-  await pressStudent('Emma L.');
+  await pressCheckbox('Adam B.');
+  await pressCheckbox('Emma L.');
   expect([getTeamName(0), getTeamName(7)]).toEqual(['Blue', 'Red']);
 });
 
@@ -94,8 +91,8 @@ test('Even out separates a pair to keep apart', async () => {
   const { getTeamName } = await reuseSavedTeams();
   await pressButton('Options');
   await pressButton(/^Keep apart/);
-  await pressStudent('Adam B.');
-  await pressStudent('Alice R.');
+  await pressCheckbox('Adam B.');
+  await pressCheckbox('Alice R.');
   await pressButton('Done');
   await pressButton('Done');
   await pressButton('Even out');

@@ -1,13 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Countdown } from '@chalkline/domain';
 import { selectRootRows } from '@chalkline/sync';
-import {
-  advanceTime,
-  pressButton,
-  renderApp,
-  skipTime,
-  typeOnKeypad,
-} from '@dev/testing/renderApp';
+import { advanceTime, renderApp, skipTime } from '@dev/testing/renderApp';
+import { pressButton, pressRadio, typeOnKeypad } from '@dev/testing/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { signedOut } from '@/state/authSlice';
 
@@ -16,13 +11,13 @@ async function openPreset(countdown: Countdown = { workS: 30, restS: 15, rounds:
     url: '/timer',
     changes: [{ table: 'timerPreset', row: { id: randomUUID(), ...countdown } }],
   });
-  await fireEvent.press(await screen.findByRole('radio', { name: /×/ }));
+  await pressRadio(/×/);
   return app;
 }
 
 async function startStopwatch() {
   await renderApp({ url: '/timer' });
-  await fireEvent.press(await screen.findByRole('radio', { name: 'Stopwatch' }));
+  await pressRadio('Stopwatch');
   await pressButton('Start');
 }
 

@@ -1,7 +1,8 @@
 import { filterResults, toCalendarDate } from '@chalkline/domain';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { pressButton, pressRadio, renderApp, typeOnKeypad } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
 import { buildLateArrival, buildSavedTeamsFixture } from '@dev/testing/teamFixtures';
+import { pressButton, pressRadio, typeOnKeypad } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 
 async function openTournament(studentCount: number, excusedIndexes: number[] = []) {

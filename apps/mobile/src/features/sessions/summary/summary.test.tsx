@@ -1,7 +1,8 @@
 import { filterResults, toCalendarDate } from '@chalkline/domain';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { fillField, pressButton, pressRadio, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
 import { buildSessionFixture } from '@dev/testing/sessionFixture';
+import { fillField, pressButton, pressRadio } from '@dev/testing/userActions';
 import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
