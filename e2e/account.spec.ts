@@ -1,9 +1,9 @@
-import { api, buildClassFixture, createAccount, expect, readResetCode, test } from './support';
+import { api, createAccount, createClassAccount, expect, readResetCode, test } from './support';
 
 test('a forgotten password is reset with the mailed code, which signs out other devices', async ({
   openDevice,
 }) => {
-  const account = await createAccount(buildClassFixture().changes);
+  const account = await createClassAccount();
   const tablet = await openDevice(account);
   const phone = await openDevice();
   await phone.tap('Forgot your password?');
@@ -32,7 +32,7 @@ test('a changed password signs in', async ({ openDevice }) => {
 });
 
 test('an export downloads as a ZIP file', async ({ openDevice }) => {
-  const device = await openDevice(await createAccount(buildClassFixture().changes));
+  const device = await openDevice(await createClassAccount());
   await device.openTab('Settings');
   await device.tap('Prepare an export');
   const [download] = await Promise.all([
@@ -43,7 +43,7 @@ test('an export downloads as a ZIP file', async ({ openDevice }) => {
 });
 
 test('a deleted account no longer signs in', async ({ openDevice }) => {
-  const { email, password, ...account } = await createAccount(buildClassFixture().changes);
+  const { email, password, ...account } = await createClassAccount();
   const device = await openDevice({ email, password, ...account });
   await device.openTab('Settings');
   await device.tap('Delete account');

@@ -2,7 +2,9 @@ import {
   buildClassFixture,
   buildSwimSteps,
   createAccount,
+  createClassAccount,
   expect,
+  matchPrefix,
   test,
   type Device,
 } from './support';
@@ -44,7 +46,7 @@ test('acceptance check 5: swimming certificate', async ({ openDevice }) => {
 });
 
 test('marks of the four tools sync to a second device', async ({ openDevice }) => {
-  const account = await createAccount(buildClassFixture({ studentCount: 3 }).changes);
+  const account = await createClassAccount({ studentCount: 3 });
   const phone = await openDevice(account);
   await phone.openClass();
   await phone.tap('Observation');
@@ -132,7 +134,7 @@ test.describe('reports of 40 students', () => {
     await continueTool(device, device.t('observation.name'));
     const pdf = await printFromMenu(
       'observation-blank',
-      new RegExp(`^${device.t('observation.printBlank')}`),
+      matchPrefix(device.t('observation.printBlank')),
     );
     expect(pdf).toMatchObject({ pageSize: A4_LANDSCAPE, pageCount: 3 });
     expectNames(pdf.pageTexts);

@@ -1,5 +1,5 @@
 import { buildSessionFixture } from '../apps/mobile/dev/testing/sessionFixture';
-import { api, buildClassFixture, createAccount, expect, test } from './support';
+import { api, buildClassFixture, createAccount, createClassAccount, expect, test } from './support';
 
 test('acceptance check 1: fresh account, no classes', async ({ openDevice }) => {
   const device = await openDevice(await createAccount());
@@ -28,7 +28,7 @@ test('acceptance check 11: class deletion', async ({ openDevice }) => {
 });
 
 test('a new student, an exemption and an absence reach a second device', async ({ openDevice }) => {
-  const account = await createAccount(buildClassFixture({ studentCount: 3 }).changes);
+  const account = await createClassAccount({ studentCount: 3 });
   const phone = await openDevice(account);
   await phone.openClass();
   await phone.tap('Class menu');

@@ -1,8 +1,8 @@
 import { buildSessionFixture } from '../apps/mobile/dev/testing/sessionFixture';
-import { buildClassFixture, createAccount, expect, test } from './support';
+import { buildClassFixture, createAccount, createClassAccount, expect, test } from './support';
 
 test('a session and its summary reach a second device', async ({ openDevice }) => {
-  const account = await createAccount(buildClassFixture({ studentCount: 3 }).changes);
+  const account = await createClassAccount({ studentCount: 3 });
   const phone = await openDevice(account);
   await phone.openClass();
   await phone.tap('Start session');

@@ -1,4 +1,4 @@
-import { buildClassFixture, createAccount, expect, test } from './support';
+import { createClassAccount, expect, test } from './support';
 import {
   continueScoreSheet,
   createScoreConflict,
@@ -6,10 +6,8 @@ import {
   startScoreSheet,
 } from './support/scores';
 
-const createAccountWithClass = () => createAccount(buildClassFixture({ studentCount: 3 }).changes);
-
 test('acceptance check 8: offline scoring', async ({ openDevice }) => {
-  const account = await createAccountWithClass();
+  const account = await createClassAccount({ studentCount: 3 });
   const phone = await openDevice(account);
   await phone.waitUntilSynced();
   await phone.setOffline(true);
@@ -27,7 +25,7 @@ test('acceptance check 8: offline scoring', async ({ openDevice }) => {
 });
 
 test('a score shows on a second device without any action there', async ({ openDevice }) => {
-  const account = await createAccountWithClass();
+  const account = await createClassAccount({ studentCount: 3 });
   const phone = await openDevice(account);
   await startScoreSheet(phone);
   await phone.returnToClasses();
@@ -42,7 +40,7 @@ test('a score shows on a second device without any action there', async ({ openD
 });
 
 test('the version kept from a conflict reaches both devices', async ({ openDevice }) => {
-  const account = await createAccountWithClass();
+  const account = await createClassAccount({ studentCount: 3 });
   const phone = await openDevice(account);
   const tablet = await createScoreConflict(phone, () => openDevice(account));
   await phone.tap('Sync: To review');

@@ -1,4 +1,11 @@
-import { buildClassFixture, createAccount, expect, test, type Device } from './support';
+import {
+  buildClassFixture,
+  createAccount,
+  createClassAccount,
+  expect,
+  test,
+  type Device,
+} from './support';
 import {
   buildSavedTeamsFixture,
   changeStepper,
@@ -113,7 +120,7 @@ test('dragged students change teams, on a second device too', async ({ openDevic
 });
 
 test('drawn groups are scored as teams, on a second device too', async ({ openDevice }) => {
-  const account = await createAccount(buildClassFixture({ studentCount: 40 }).changes);
+  const account = await createClassAccount({ studentCount: 40 });
   const phone = await openDevice(account);
   await openTool(phone, 'Draw');
   await phone.tap('Groups', 'radio');
@@ -138,7 +145,7 @@ test('drawn groups are scored as teams, on a second device too', async ({ openDe
 test('a tournament of 40 students syncs, and prints a page for each pool', async ({
   openDevice,
 }) => {
-  const account = await createAccount(buildClassFixture({ studentCount: 40 }).changes);
+  const account = await createClassAccount({ studentCount: 40 });
   const phone = await openDevice(account);
   await openTool(phone, 'Tournament');
   await phone.tap(/^Students/, 'radio');

@@ -1,6 +1,11 @@
-import { buildClassFixture, createAccount, expect, test, type Device } from './support';
-
-const createClassAccount = () => createAccount(buildClassFixture({ studentCount: 3 }).changes);
+import {
+  buildClassFixture,
+  createAccount,
+  createClassAccount,
+  expect,
+  test,
+  type Device,
+} from './support';
 
 async function startSpeedTest(device: Device, protocol: RegExp) {
   await device.openClass();
@@ -16,7 +21,7 @@ async function openStudentRecord(device: Device) {
 }
 
 test('acceptance check 2: 12-minute run', async ({ openDevice }) => {
-  const account = await createClassAccount();
+  const account = await createClassAccount({ studentCount: 3 });
   const device = await openDevice(account);
   await startSpeedTest(device, /^Cooper/);
   await device.page.clock.fastForward('12:03');
@@ -35,7 +40,7 @@ test('acceptance check 2: 12-minute run', async ({ openDevice }) => {
 });
 
 test('acceptance check 3: progressive protocol 2', async ({ openDevice }) => {
-  const account = await createClassAccount();
+  const account = await createClassAccount({ studentCount: 3 });
   const device = await openDevice(account);
   await startSpeedTest(device, /^VAMEVAL/);
   await device.page.clock.fastForward('00:05');
@@ -88,7 +93,7 @@ test('acceptance check 10: countdown timer', async ({ openDevice }) => {
 });
 
 test('a session’s timer and a preset reach a second device', async ({ openDevice }) => {
-  const account = await createClassAccount();
+  const account = await createClassAccount({ studentCount: 3 });
   const device = await openDevice(account);
   await device.openClass();
   await device.tap('Timer');
@@ -105,7 +110,7 @@ test('a session’s timer and a preset reach a second device', async ({ openDevi
 });
 
 test('the bar leads from a class back to the Timer tab', async ({ openDevice }) => {
-  const device = await openDevice(await createClassAccount());
+  const device = await openDevice(await createClassAccount({ studentCount: 3 }));
   await device.openTab('Timer');
   await device.tap('Start');
   await expect(device.getControl('Pause')).toBeVisible();

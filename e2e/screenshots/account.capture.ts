@@ -1,4 +1,4 @@
-import { buildClassFixture, createAccount, expect, test } from '../support';
+import { createClassAccount, expect, test } from '../support';
 import { createScoreConflict, enterScore, startScoreSheet } from '../support/scores';
 
 test('signed out', async ({ openDevice }) => {
@@ -25,7 +25,7 @@ test('signed out', async ({ openDevice }) => {
 });
 
 test('settings', async ({ openDevice }) => {
-  const device = await openDevice(await createAccount(buildClassFixture().changes));
+  const device = await openDevice(await createClassAccount());
   const { t } = device;
   await device.openTab(t('common.tabs.settings'));
   await device.captureScreenshot('settings');
@@ -43,7 +43,7 @@ test('settings', async ({ openDevice }) => {
 });
 
 test('sync conflict', async ({ openDevice }) => {
-  const account = await createAccount(buildClassFixture({ studentCount: 3 }).changes);
+  const account = await createClassAccount({ studentCount: 3 });
   const device = await openDevice(account);
   const { t } = device;
   await createScoreConflict(device, () => openDevice(account));
@@ -55,9 +55,7 @@ test('sync conflict', async ({ openDevice }) => {
 });
 
 test('rejected change', async ({ openDevice }) => {
-  const device = await openDevice(
-    await createAccount(buildClassFixture({ studentCount: 3 }).changes),
-  );
+  const device = await openDevice(await createClassAccount({ studentCount: 3 }));
   const { t } = device;
   // An unknown field makes the server reject the Result.
   await device.page.route('**/sync/push', (route) =>

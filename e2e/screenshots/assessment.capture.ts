@@ -1,9 +1,7 @@
-import { buildClassFixture, createAccount, test, type Device } from '../support';
+import { createAccount, createClassAccount, matchPrefix, test, type Device } from '../support';
 import { buildAssessedClass, continueTool, tapCourt } from '../support/assessment';
 
 const SWIM_STEP_COUNTS = [9, 10, 4, 3, 10, 0, 3, 6, 3];
-
-const startsWith = (text: string): RegExp => new RegExp(`^${text}`);
 
 async function tapView(device: Device, label: string, screenshotName: string): Promise<void> {
   await device.tap(label, 'radio');
@@ -11,9 +9,7 @@ async function tapView(device: Device, label: string, screenshotName: string): P
 }
 
 test('assessment tools on first use', async ({ openDevice }) => {
-  const device = await openDevice(
-    await createAccount(buildClassFixture({ excusedIndexes: [2] }).changes),
-  );
+  const device = await openDevice(await createClassAccount({ excusedIndexes: [2] }));
   const { t } = device;
   await device.openClass();
   await device.tap(t('observation.name'));
@@ -24,7 +20,7 @@ test('assessment tools on first use', async ({ openDevice }) => {
   await device.tap(t('observation.begin'));
   await device.captureScreenshot('observation-setup-error');
   await device.fillField(t('observation.newCriterion'), 'Finds space');
-  await device.tap(startsWith(t('observation.modes.multi')), 'radio');
+  await device.tap(matchPrefix(t('observation.modes.multi')), 'radio');
   await device.tap(t('observation.begin'));
   for (const label of ['Adam B.', 'Adam B.', 'Camille D.'])
     await device.tap(t('common.increase', { label }));
@@ -46,7 +42,7 @@ test('assessment tools on first use', async ({ openDevice }) => {
   await device.tap(t('swimming.name'));
   await device.captureScreenshot('swimming-class-empty');
   await device.tap(t('swimming.stepTab'), 'radio');
-  for (const name of ['Adam', 'Chloé', 'Emma']) await device.tap(startsWith(name), 'checkbox');
+  for (const name of ['Adam', 'Chloé', 'Emma']) await device.tap(matchPrefix(name), 'checkbox');
   await device.captureScreenshot('swimming-step');
 });
 
@@ -63,14 +59,14 @@ test('assessment tools with a full class', async ({ openDevice }) => {
   await device.captureScreenshot('swimming-class');
   await device.tap(/^Adam B\./);
   await device.captureScreenshot('swimming-student');
-  await device.tap(startsWith(t('swimming.step', { number: 10 })), 'checkbox');
+  await device.tap(matchPrefix(t('swimming.step', { number: 10 })), 'checkbox');
   await device.captureScreenshot('swimming-validated');
-  await device.tap(startsWith(t('swimming.step', { number: 2 })), 'checkbox');
+  await device.tap(matchPrefix(t('swimming.step', { number: 2 })), 'checkbox');
   await device.captureScreenshot('swimming-revoke');
   await device.tap(t('common.cancel'));
   await device.tap(t('common.back'));
   await tapView(device, t('swimming.stepTab'), 'swimming-step-full');
-  await device.tap(startsWith(t('swimming.step', { number: '' })));
+  await device.tap(matchPrefix(t('swimming.step', { number: '' })));
   await device.captureScreenshot('swimming-step-list');
   await device.tap(t('common.close'));
   await device.tap(t('common.back'));
@@ -119,7 +115,7 @@ test('assessment tools with a full class', async ({ openDevice }) => {
     counter: t('counter.title'),
   };
   for (const [tool, title] of Object.entries(resultTitles)) {
-    await device.tap(startsWith(`${title},`));
+    await device.tap(matchPrefix(`${title},`));
     await device.tap(t('records.correct'));
     await device.captureScreenshot(`${tool}-correction`);
     await device.tap(t('common.close'));

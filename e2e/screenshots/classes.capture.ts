@@ -2,9 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { addCalendarDays, toCalendarDate } from '@chalkline/domain';
 import type { RowChange } from '@chalkline/sync';
 import { buildSessionFixture } from '../../apps/mobile/dev/testing/sessionFixture';
-import { buildClassFixture, createAccount, test, type Device } from '../support';
-
-const startsWith = (text: string): RegExp => new RegExp(`^${text}`);
+import {
+  buildClassFixture,
+  createAccount,
+  createClassAccount,
+  matchPrefix,
+  test,
+} from '../support';
+import { openClassMenuItem } from '../support/records';
 
 function buildSchoolYear(studentCount: number): RowChange[] {
   const fixture = buildClassFixture({ studentCount, excusedIndexes: [2, 9] });
@@ -33,11 +38,6 @@ function buildSchoolYear(studentCount: number): RowChange[] {
   ];
 }
 
-async function selectClassMenuItem(device: Device, label: string): Promise<void> {
-  await device.tap(device.t('classes.home.menu'));
-  await device.tap(label);
-}
-
 test('classes', async ({ openDevice }) => {
   const device = await openDevice(await createAccount(buildSchoolYear(30)));
   const { t } = device;
@@ -48,7 +48,7 @@ test('classes', async ({ openDevice }) => {
   await device.captureScreenshot('classes-delete');
   await device.tap(t('classes.deletion.archiveInstead'));
   await device.page.clock.fastForward(5_000);
-  await device.tap(startsWith(t('classes.archive.section')));
+  await device.tap(matchPrefix(t('classes.archive.section')));
   await device.getControl(/^6e A/).scrollIntoViewIfNeeded();
   await device.captureScreenshot('classes-archive');
   await device.openClass('6e A');
@@ -94,18 +94,18 @@ test('students and attendance', async ({ openDevice }) => {
   const device = await openDevice(await createAccount(buildSchoolYear(40)));
   const { t } = device;
   await device.openClass();
-  await selectClassMenuItem(device, t('classes.home.addStudent'));
+  await openClassMenuItem(device, t('classes.home.addStudent'));
   await device.tap(t('common.save'));
   await device.captureScreenshot('students-editor');
   await device.fillField(t('students.firstName'), 'Adam');
   await device.fillField(t('students.lastInitial'), 'B');
   await device.tap(t('common.save'));
   await device.captureScreenshot('students-namesake');
-  await device.tap(startsWith(t('students.namesake.change')));
+  await device.tap(matchPrefix(t('students.namesake.change')));
   await device.tap(t('common.back'));
   await device.tap(t('common.discard.confirm'));
 
-  await selectClassMenuItem(device, t('students.abilities.title'));
+  await openClassMenuItem(device, t('students.abilities.title'));
   await device.tap(`Yanis D., ${t('students.abilities.level', { level: 4 })}`, 'radio');
   await device.captureScreenshot('students-abilities');
   await device.tap(t('common.done'));
@@ -149,7 +149,7 @@ test('sessions', async ({ openDevice }) => {
   await device.captureScreenshot('summary-recorded');
   await device.tap(t('common.done'));
 
-  await selectClassMenuItem(device, t('sessions.title'));
+  await openClassMenuItem(device, t('sessions.title'));
   await device.captureScreenshot('sessions-list');
   await device.tap(t('sessions.list.addPast'));
   await device.captureScreenshot('sessions-past-form');
@@ -162,12 +162,12 @@ test('sessions', async ({ openDevice }) => {
 });
 
 test('a class without sessions or exemptions', async ({ openDevice }) => {
-  const device = await openDevice(await createAccount(buildClassFixture().changes));
+  const device = await openDevice(await createClassAccount());
   const { t } = device;
   await device.openClass();
   await device.tap(t('attendance.exemptions.title'));
   await device.captureScreenshot('attendance-exemptions-empty');
   await device.tap(t('common.back'));
-  await selectClassMenuItem(device, t('sessions.title'));
+  await openClassMenuItem(device, t('sessions.title'));
   await device.captureScreenshot('sessions-list-empty');
 });

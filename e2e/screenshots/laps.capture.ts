@@ -1,4 +1,4 @@
-import { test } from '../support';
+import { matchPrefix, test } from '../support';
 import { finishClock, startClock } from '../support/clock';
 import { createRunnersAccount, getPresentNames, timeLaps } from '../support/laps';
 
@@ -25,7 +25,7 @@ test('lap timing', async ({ openDevice }) => {
   await device.captureScreenshot('laps-results');
   await device.tap(/^Adam/);
   await device.captureScreenshot('laps-student');
-  await device.tap(new RegExp(`^${t('laps.lap', { number: 2 })}`));
+  await device.tap(matchPrefix(t('laps.lap', { number: 2 })));
   await device.captureScreenshot('laps-correction');
 
   await device.page.goto('/');
@@ -43,7 +43,7 @@ for (const studentCount of [32, 40]) {
     const { t } = device;
     await device.openClass();
     await device.tap(t('laps.name'));
-    await device.tap(new RegExp(`^${t('tools.startMode.staggered')}`), 'radio');
+    await device.tap(matchPrefix(t('tools.startMode.staggered')), 'radio');
     await startClock(device);
     const names = getPresentNames(studentCount);
     await timeLaps(device, names.slice(2), 1);

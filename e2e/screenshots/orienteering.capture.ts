@@ -1,4 +1,4 @@
-import { test, type Device } from '../support';
+import { matchPrefix, test, type Device } from '../support';
 import { finishClock, startClock } from '../support/clock';
 import { addControls, createTeamsAccount, tapControls } from '../support/orienteering';
 
@@ -22,7 +22,7 @@ test('orienteering on a set course', async ({ openDevice }) => {
   await device.fillField(t('orienteering.controls.codes'), '31-40');
   await device.tap(t('common.save'));
   await device.tap(t('orienteering.modes.setCourse'), 'radio');
-  await device.tap(new RegExp(`^${t('orienteering.control', { code: 32 })}`));
+  await device.tap(matchPrefix(t('orienteering.control', { code: 32 })));
   await device.captureScreenshot('orienteering-control-menu');
   await device.tap(t('common.close'));
   await device.tap(t('orienteering.courses.add'));
@@ -31,7 +31,7 @@ test('orienteering on a set course', async ({ openDevice }) => {
   await device.tap(t('common.save'));
   await device.captureScreenshot('orienteering-setup');
   await addTimeLimit(device);
-  await device.tap(new RegExp(`^${t('tools.startMode.staggered')}`), 'radio');
+  await device.tap(matchPrefix(t('tools.startMode.staggered')), 'radio');
   await device.captureScreenshot('orienteering-setup-runners');
 
   await startClock(device);
@@ -39,8 +39,8 @@ test('orienteering on a set course', async ({ openDevice }) => {
   await device.captureScreenshot('orienteering-unfinished-empty');
   await device.tap(t('orienteering.run.runnersTab'), 'radio');
   for (const name of ['Adam', 'Alice', 'Camille', 'Victoire', 'Eden', 'Emma']) {
-    await device.tap(new RegExp(`^${name}`));
-    await device.tap(new RegExp(`^${t('orienteering.course', { name: 'B' })}`));
+    await device.tap(matchPrefix(name));
+    await device.tap(matchPrefix(t('orienteering.course', { name: 'B' })));
     await device.page.clock.fastForward('00:55');
   }
   await device.tap(/^Camille/);

@@ -1,4 +1,10 @@
-import { buildClassFixture, createAccount, test } from '../support';
+import {
+  buildClassFixture,
+  createAccount,
+  createClassAccount,
+  matchPrefix,
+  test,
+} from '../support';
 import {
   archiveClass,
   buildYearChanges,
@@ -17,8 +23,6 @@ DE SAINT-EXUPÉRY;Victoire-Éléonore;F;23/12/2014;4e A
 HADDAD;Inès;F;23/12/2013;4e B
 PETIT;Hugo;M;02/03/2014;4e B
 Effectif : 7;;;;`;
-
-const startsWith = (text: string): RegExp => new RegExp(`^${text}`);
 
 test('student folder', async ({ openDevice }) => {
   const fixture = buildClassFixture({ excusedIndexes: [0] });
@@ -51,9 +55,7 @@ test('student folder', async ({ openDevice }) => {
 });
 
 test('empty folder and term table', async ({ openDevice }) => {
-  const device = await openDevice(
-    await createAccount(buildClassFixture({ studentCount: 4 }).changes),
-  );
+  const device = await openDevice(await createClassAccount({ studentCount: 4 }));
   await device.openClass();
   await openStudentRecord(device, 'Adam B');
   await device.captureScreenshot('record-empty');
@@ -78,7 +80,7 @@ test('term table', async ({ openDevice }) => {
   await device.captureScreenshot('term-scrolled');
   await device.page.mouse.wheel(460, 0);
   await device.captureScreenshot('term-earlier');
-  await device.tap(startsWith(t('termTable.dates')));
+  await device.tap(matchPrefix(t('termTable.dates')));
   await device.captureScreenshot('term-dates');
   await device.tap(t('common.close'));
   await device.tap(t('termTable.allActivities'));
@@ -128,8 +130,8 @@ test('roster import', async ({ openDevice }) => {
     columns: t('rosterImport.columns.title'),
     namesakes: t('rosterImport.namesakes.action'),
     history: t('rosterImport.history.review'),
-    classes: startsWith(t('rosterImport.classes.title')),
-    skipped: startsWith(t('rosterImport.notices.lineCount', { count: 2 })),
+    classes: matchPrefix(t('rosterImport.classes.title')),
+    skipped: matchPrefix(t('rosterImport.notices.lineCount', { count: 2 })),
   };
   for (const [name, control] of Object.entries(sheets)) {
     await device.tap(control);

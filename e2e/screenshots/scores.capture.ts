@@ -1,9 +1,7 @@
-import { buildClassFixture, createAccount, test } from '../support';
+import { createClassAccount, matchPrefix, test } from '../support';
 
 test('scores', async ({ openDevice }) => {
-  const device = await openDevice(
-    await createAccount(buildClassFixture({ excusedIndexes: [2] }).changes),
-  );
+  const device = await openDevice(await createClassAccount({ excusedIndexes: [2] }));
   const { t } = device;
   await device.openClass();
   await device.tap(t('scores.name'));
@@ -18,7 +16,7 @@ test('scores', async ({ openDevice }) => {
   await device.tap(t('scores.enterTab', { entered: 0, total: 29 }), 'radio');
   for (const score of ['3.85', '3.4', '2.95', '3.4']) {
     await device.typeOnKeypad(score);
-    await device.tap(new RegExp(`^${t('common.keypad.next', { name: '' })}`));
+    await device.tap(matchPrefix(t('common.keypad.next', { name: '' })));
   }
   await device.typeOnKeypad('3.7');
   await device.captureScreenshot('scores-entry');

@@ -1,4 +1,4 @@
-import { buildClassFixture, createAccount, test, type Device } from '../support';
+import { buildClassFixture, createAccount, matchPrefix, test, type Device } from '../support';
 import {
   buildSavedTeamsFixture,
   changeStepper,
@@ -7,9 +7,7 @@ import {
   typeMatchScore,
 } from '../support/teams';
 
-const startsWith = (text: string): RegExp => new RegExp(`^${text}`);
-
-function createClassAccount(studentCount: number, savedTeamCount?: number) {
+function createAccountWithTeams(studentCount: number, savedTeamCount?: number) {
   const fixture = buildClassFixture({ studentCount, excusedIndexes: [2] });
   const savedChanges = savedTeamCount
     ? buildSavedTeamsFixture(fixture, savedTeamCount).changes
@@ -22,13 +20,13 @@ async function scrollToText(device: Device, text: string): Promise<void> {
 }
 
 test('teams', async ({ openDevice }) => {
-  const device = await openDevice(await createClassAccount(40, 4));
+  const device = await openDevice(await createAccountWithTeams(40, 4));
   const { t, page } = device;
   const blue = t('savedTeams.colors.blue');
   await device.openClass();
   await device.tap(t('teams.name'));
   await device.captureScreenshot('teams-setup');
-  await device.tap(startsWith(t('teams.keepApart')));
+  await device.tap(matchPrefix(t('teams.keepApart')));
   await device.tap('Adam B.', 'checkbox');
   await device.tap('Eden S.', 'checkbox');
   await device.captureScreenshot('teams-keep-apart');
@@ -42,7 +40,7 @@ test('teams', async ({ openDevice }) => {
   );
   await device.captureScreenshot('teams-dragging');
   await page.mouse.up();
-  await device.tap(startsWith(t('teams.editTeam', { team: blue })));
+  await device.tap(matchPrefix(t('teams.editTeam', { team: blue })));
   await device.captureScreenshot('teams-editor');
   await device.tap(t('common.close'));
   await device.tap('Victoire-Éléonore S.', 'checkbox');
@@ -53,7 +51,7 @@ test('teams', async ({ openDevice }) => {
 });
 
 test('team tools with too few students', async ({ openDevice }) => {
-  const device = await openDevice(await createClassAccount(4));
+  const device = await openDevice(await createAccountWithTeams(4));
   const { t } = device;
   await device.openClass();
   await device.tap(t('teams.name'));
@@ -64,7 +62,7 @@ test('team tools with too few students', async ({ openDevice }) => {
 });
 
 test('draw', async ({ openDevice }) => {
-  const device = await openDevice(await createClassAccount(30));
+  const device = await openDevice(await createAccountWithTeams(30));
   const { t } = device;
   await device.openClass();
   await device.tap(t('draw.name'));
@@ -80,7 +78,7 @@ test('draw', async ({ openDevice }) => {
 });
 
 test('team scores and a round-robin of teams', async ({ openDevice }) => {
-  const device = await openDevice(await createClassAccount(30, 5));
+  const device = await openDevice(await createAccountWithTeams(30, 5));
   const { t, page } = device;
   await device.openClass();
   await device.tap(t('scores.name'));
@@ -89,7 +87,7 @@ test('team scores and a round-robin of teams', async ({ openDevice }) => {
   await device.tap(t('scores.begin'));
   for (const score of ['12', '15', '9']) {
     await device.typeOnKeypad(score);
-    await device.tap(startsWith(t('common.keypad.next', { name: '' })));
+    await device.tap(matchPrefix(t('common.keypad.next', { name: '' })));
   }
   await device.captureScreenshot('scores-team-entry');
   await device.tap(t('tools.ranking'), 'radio');
@@ -100,11 +98,11 @@ test('team scores and a round-robin of teams', async ({ openDevice }) => {
   await device.captureScreenshot('tournament-setup');
   await device.tap(t('tournament.startRoundRobin', { count: 10 }));
   for (const court of [1, 2]) {
-    await device.tap(startsWith(t('tournament.court', { number: court })));
+    await device.tap(matchPrefix(t('tournament.court', { number: court })));
     await typeMatchScore(device, '4', String(court));
   }
   await device
-    .getControl(startsWith(t('tournament.startMatch', { match: '' })))
+    .getControl(matchPrefix(t('tournament.startMatch', { match: '' })))
     .first()
     .click();
   await page
@@ -122,18 +120,18 @@ test('team scores and a round-robin of teams', async ({ openDevice }) => {
 });
 
 test('pools and a ladder of students', async ({ openDevice }) => {
-  const device = await openDevice(await createClassAccount(32));
+  const device = await openDevice(await createAccountWithTeams(32));
   const { t } = device;
   await device.openClass();
   await device.tap(t('tournament.name'));
-  await device.tap(startsWith(t('tournament.modes.individual')), 'radio');
+  await device.tap(matchPrefix(t('tournament.modes.individual')), 'radio');
   await changeStepper(device, t('tournament.courts'), 5);
   await device.captureScreenshot('tournament-pools-setup');
   await device.tap(t('tournament.startRoundRobin', { count: 54 }));
   await device.captureScreenshot('tournament-courts');
-  await device.tap(startsWith(t('tournament.court', { number: 1 })));
+  await device.tap(matchPrefix(t('tournament.court', { number: 1 })));
   await typeMatchScore(device, '11', '7');
-  const startButtons = device.getControl(startsWith(t('tournament.startMatch', { match: '' })));
+  const startButtons = device.getControl(matchPrefix(t('tournament.startMatch', { match: '' })));
   await startButtons.first().click();
   await startButtons.first().click();
   await device.captureScreenshot('tournament-courts-live');
@@ -143,7 +141,7 @@ test('pools and a ladder of students', async ({ openDevice }) => {
 
   await device.tap(t('tournament.name'));
   await device.tap(t('tools.startNew'));
-  await device.tap(startsWith(t('tournament.formats.challenge')), 'radio');
+  await device.tap(matchPrefix(t('tournament.formats.challenge')), 'radio');
   await device.tap(t('tournament.startChallenge'));
   await device.tap(t('tournament.views.courts'), 'radio');
   await device.captureScreenshot('tournament-ladder-no-match');
@@ -151,13 +149,13 @@ test('pools and a ladder of students', async ({ openDevice }) => {
   await device.tap(/^3\D+, /);
   await device.captureScreenshot('tournament-challenge');
   await device
-    .getControl(startsWith(t('tournament.challengeTyped', { name: '' })))
+    .getControl(matchPrefix(t('tournament.challengeTyped', { name: '' })))
     .first()
     .click();
   await typeMatchScore(device, '11', '9');
   await device.tap(/^6\D+, /);
   await device
-    .getControl(startsWith(t('tournament.challengeLive', { name: '' })))
+    .getControl(matchPrefix(t('tournament.challengeLive', { name: '' })))
     .first()
     .click();
   await device.captureScreenshot('tournament-ladder');

@@ -1,7 +1,12 @@
 import { MUTED_STORAGE_KEY } from '../../apps/mobile/dev/browser/storageKeys';
-import { buildClassFixture, createAccount, test, type Device } from '../support';
-
-const startsWith = (text: string) => new RegExp(`^${text}`);
+import {
+  buildClassFixture,
+  createAccount,
+  createClassAccount,
+  matchPrefix,
+  test,
+  type Device,
+} from '../support';
 
 async function startClock(device: Device) {
   await device.tap(device.t('common.start'));
@@ -66,11 +71,11 @@ test('timed run', async ({ openDevice }) => {
   await startClock(device);
   for (let lap = 0; lap < 8; lap++) {
     await page.clock.fastForward('01:00');
-    for (const name of ['Adam', 'Alice', 'Camille']) await device.tap(startsWith(name));
+    for (const name of ['Adam', 'Alice', 'Camille']) await device.tap(matchPrefix(name));
   }
   await device.captureScreenshot('timed-run-running');
   await page.clock.fastForward('04:10');
-  const nextButton = startsWith(t('common.keypad.next', { name: '' }));
+  const nextButton = matchPrefix(t('common.keypad.next', { name: '' }));
   await device.typeOnKeypad('120');
   await device.tap(nextButton);
   await device.typeOnKeypad('45');
@@ -87,7 +92,7 @@ test('timed run', async ({ openDevice }) => {
 });
 
 test('timer', async ({ openDevice }) => {
-  const device = await openDevice(await createAccount(buildClassFixture().changes));
+  const device = await openDevice(await createClassAccount());
   const { t, page } = device;
   await device.openTab(t('common.tabs.timer'));
   await device.captureScreenshot('timer-setup-empty');

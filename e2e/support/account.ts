@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createApiClient, type Teacher } from '@chalkline/api';
 import type { RowChange } from '@chalkline/sync';
 import { expect } from '@playwright/test';
-import { pushChanges } from '../../apps/mobile/dev/testing/fixtures';
+import { buildClassFixture, pushChanges } from '../../apps/mobile/dev/testing/fixtures';
 import { SERVER_URL } from './addresses';
 
 export const api = createApiClient({ baseUrl: SERVER_URL });
@@ -35,4 +35,11 @@ export async function readResetCode(recipient: string): Promise<string> {
     expect(code).toBeDefined();
   }).toPass({ timeout: 30_000 });
   return code ?? '';
+}
+
+/** Signs up a new teacher with one class. */
+export function createClassAccount(
+  options: Parameters<typeof buildClassFixture>[0] = {},
+): Promise<Account> {
+  return createAccount(buildClassFixture(options).changes);
 }

@@ -11,6 +11,7 @@ import {
 import type { RowChange } from '@chalkline/sync';
 import { buildClassFixture, buildSwimSteps } from '../../apps/mobile/dev/testing/fixtures';
 import type { Device } from './device';
+import { matchPrefix } from './patterns';
 
 export const LONG_FIRST_NAME = 'Anne-Charlotte Éléonore-Marie Françoise';
 export const MARKUP_FIRST_NAME = '<b>Léo</b> & "Zoé" <script>';
@@ -133,7 +134,7 @@ export function buildAssessedClass(getSwimStepCount: (index: number) => number):
 /** From Class Home or a session, reopens the session's only instance of a tool. */
 export async function continueTool(device: Device, toolName: string): Promise<void> {
   await device.tap(toolName);
-  await device.tap(new RegExp(`^${device.t('tools.continue', { title: '' })}`));
+  await device.tap(matchPrefix(device.t('tools.continue', { title: '' })));
 }
 
 /** `x` and `y` are fractions of the court's width and height. */

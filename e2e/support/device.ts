@@ -3,6 +3,7 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { readPdf, type PdfContent } from '@chalkline/reports/dev';
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import type { Language, Locale } from '../../apps/mobile/src/locales';
+import { matchPrefix } from './patterns';
 
 const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
 const TRANSITION_DURATION_MS = 300;
@@ -46,7 +47,7 @@ export class Device {
   /** Waits for the class to appear on Classes, then opens it. */
   async openClass(className = '5e B'): Promise<void> {
     await this.page
-      .getByRole('button', { name: new RegExp(`^${className}`) })
+      .getByRole('button', { name: matchPrefix(className) })
       .first()
       .click();
   }

@@ -10,7 +10,8 @@ import { SERVER_URL } from './addresses';
 import { Device, type DeviceOptions } from './device';
 
 export { buildClassFixture, buildSwimSteps } from '../../apps/mobile/dev/testing/fixtures';
-export { api, createAccount, readResetCode } from './account';
+export { api, createAccount, createClassAccount, readResetCode } from './account';
+export { matchPrefix } from './patterns';
 export type { Device };
 export { expect };
 

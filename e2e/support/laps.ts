@@ -2,6 +2,7 @@ import { buildClassFixture, createAccount, type Device } from '.';
 import { STUDENT_NAMES } from '../../apps/mobile/dev/testing/fixtures';
 import { buildMasChanges } from '../../apps/mobile/dev/testing/masFixtures';
 import type { Account } from './account';
+import { matchPrefix } from './patterns';
 
 const EXCUSED_INDEX = 2;
 const MAS_VALUES_KMH = [12, 10.5, 11, 10, null, 12.5, 11.5, 9.5, 13];
@@ -31,7 +32,7 @@ export async function timeLaps(
   for (let lapIndex = 0; lapIndex < lapCount; lapIndex++) {
     await device.page.clock.fastForward(56_000 + 3_000 * (lapIndex % 3));
     for (const name of studentNames) {
-      await device.getControl(new RegExp(`^${name}`)).dispatchEvent('click');
+      await device.getControl(matchPrefix(name)).dispatchEvent('click');
     }
   }
 }

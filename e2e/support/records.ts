@@ -1,5 +1,6 @@
 import type { RowChange } from '@chalkline/sync';
 import type { Device } from './device';
+import { matchPrefix } from './patterns';
 
 export { buildYearChanges } from '../../apps/mobile/dev/testing/yearFixture';
 
@@ -11,7 +12,7 @@ export async function openClassMenuItem(device: Device, label: string): Promise<
 
 export async function openStudentRecord(device: Device, name: string): Promise<void> {
   await device.page
-    .getByRole('button', { name: new RegExp(`^${name}`) })
+    .getByRole('button', { name: matchPrefix(name) })
     .first()
     .click();
 }
@@ -24,7 +25,7 @@ export async function pickRosterFile(
 ): Promise<void> {
   const [chooser] = await Promise.all([
     device.page.waitForEvent('filechooser'),
-    device.tap(new RegExp(`^${device.t('rosterImport.chooseFile')}`)),
+    device.tap(matchPrefix(device.t('rosterImport.chooseFile'))),
   ]);
   await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
 }

@@ -1,4 +1,5 @@
 import type { Device } from './device';
+import { matchPrefix } from './patterns';
 
 /** From Classes, starts a score sheet with the first student's cell active. */
 export async function startScoreSheet(device: Device): Promise<void> {
@@ -12,7 +13,7 @@ export async function continueScoreSheet(device: Device): Promise<void> {
   const { t } = device;
   await device.openClass();
   await device.tap(t('scores.name'));
-  await device.tap(new RegExp(`^${t('tools.continue', { title: t('scores.name') })}`));
+  await device.tap(matchPrefix(t('tools.continue', { title: t('scores.name') })));
 }
 
 export async function enterScore(
@@ -20,7 +21,7 @@ export async function enterScore(
   studentName: string,
   score: string,
 ): Promise<void> {
-  await device.tap(new RegExp(`^${studentName}`));
+  await device.tap(matchPrefix(studentName));
   await device.typeOnKeypad(score);
   await device.tap(device.t('common.keypad.hide'));
 }

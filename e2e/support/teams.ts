@@ -1,5 +1,6 @@
 import type { Locator } from '@playwright/test';
 import type { Device } from './device';
+import { matchPrefix } from './patterns';
 
 export { buildSavedTeamsFixture } from '../../apps/mobile/dev/testing/teamFixtures';
 
@@ -35,7 +36,7 @@ export async function dragOver(
 /** Fills the open final-score sheet and saves it. */
 export async function typeMatchScore(device: Device, home: string, away: string): Promise<void> {
   await device.typeOnKeypad(home);
-  await device.tap(new RegExp(`^${device.t('common.keypad.next', { name: '' })}`));
+  await device.tap(matchPrefix(device.t('common.keypad.next', { name: '' })));
   await device.typeOnKeypad(away);
   await device.tap(device.t('common.save'));
 }
