@@ -21,7 +21,7 @@ function createFullAccount() {
   return createAccount([...changes, ...buildYearChanges(fixture, 10)]);
 }
 
-test('a folder prints on A4 and names no other student', async ({ openDevice }) => {
+test('a record prints on A4 and names no other student', async ({ openDevice }) => {
   const device = await openDevice(await createFullAccount());
   await device.openClass();
   await openStudentRecord(device, MARKUP_NAME);

@@ -24,7 +24,7 @@ HADDAD;Inès;F;23/12/2013;4e B
 PETIT;Hugo;M;02/03/2014;4e B
 Effectif : 7;;;;`;
 
-test('student folder', async ({ openDevice }) => {
+test('student record', async ({ openDevice }) => {
   const fixture = buildClassFixture({ excusedIndexes: [0] });
   const device = await openDevice(
     await createAccount([...fixture.changes, ...buildYearChanges(fixture, 16)]),
@@ -54,7 +54,7 @@ test('student folder', async ({ openDevice }) => {
   await device.captureScreenshot('record-filtered');
 });
 
-test('empty folder and term table', async ({ openDevice }) => {
+test('empty record and term table', async ({ openDevice }) => {
   const device = await openDevice(await createClassAccount({ studentCount: 4 }));
   await device.openClass();
   await openStudentRecord(device, 'Adam B');

@@ -119,7 +119,7 @@ test('team scores and a round-robin of teams', async ({ openDevice }) => {
   await device.captureScreenshot('tournament-options');
 });
 
-test('pools and a ladder of students', async ({ openDevice }) => {
+test('pools and a challenge ranking of students', async ({ openDevice }) => {
   const device = await openDevice(await createAccountWithTeams(32));
   const { t } = device;
   await device.openClass();
@@ -145,7 +145,7 @@ test('pools and a ladder of students', async ({ openDevice }) => {
   await device.tap(t('tournament.startChallenge'));
   await device.tap(t('tournament.views.courts'), 'radio');
   await device.captureScreenshot('tournament-ladder-no-match');
-  await device.tap(t('tournament.views.ladder'), 'radio');
+  await device.tap(t('tournament.views.ranking'), 'radio');
   await device.tap(/^3\D+, /);
   await device.captureScreenshot('tournament-challenge');
   await device

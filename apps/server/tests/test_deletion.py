@@ -39,7 +39,7 @@ def test_each_deleted_descendant_has_its_own_cursor(phone, school_class):
     assert len(phone.pull_changes(since=cursor, limit=3)) == 6
 
 
-def test_a_deletion_spares_the_students_of_another_class(phone, student):
+def test_a_deletion_keeps_the_students_of_another_class(phone, student):
     other_class = build_class()
     phone.upsert("class", other_class)
     phone.delete("class", other_class)

@@ -24,12 +24,12 @@ def test_10_wrong_passwords_block_further_attempts(client, phone):
     assert (response.status_code, response.json["code"]) == (429, "too_many_requests")
 
 
-def test_the_block_spares_a_colleague_at_the_same_address(client, phone):
+def test_the_block_excludes_a_colleague_at_the_same_address(client, phone):
     fail_sign_ins(client, phone, 10)
     assert sign_in(client, sign_up(client).credentials).status_code == 200
 
 
-def test_the_block_spares_the_teacher_at_another_address(client, phone):
+def test_the_block_excludes_the_teacher_at_another_address(client, phone):
     fail_sign_ins(client, phone, 10)
     assert sign_in(client, phone.credentials, address="192.0.2.2").status_code == 200
 

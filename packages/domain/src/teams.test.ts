@@ -46,7 +46,7 @@ test('13 students make similar teams of 5, 4 and 4', () => {
   expect(getSizes(buildTeams(buildStudents(Array(13).fill(3)), 3, 'similar'))).toEqual([5, 4, 4]);
 });
 
-test('similar teams are dealt in snake order', () => {
+test('similar teams are distributed in snake order', () => {
   const teams = buildTeams(buildStudents([1, 2, 3, 4, 5]), 2, 'similar');
   expect(getAbilities(teams)).toEqual([
     [5, 2, 1],

@@ -24,7 +24,7 @@ type Cost = number[];
 const COST_TOLERANCE = 1e-9;
 
 /**
- * Sorts `students` by ability, ties in random order, then deals them in snake order (`similar`) or
+ * Sorts `students` by ability, ties in random order, then distributes them in snake order (`similar`) or
  * splits them into consecutive runs (`mixed`). Throws when there are fewer students than teams.
  */
 export function buildTeams<Member extends TeamMember>(

@@ -76,8 +76,8 @@ function sumMinimumWidths(columns: ColumnWidths[]): number {
 function distributeWidth(columns: ColumnWidths[], contentWidth: number): ColumnGroup {
   const minimumTotal = sumMinimumWidths(columns);
   const missingWidth = sumValues(columns.map((column) => column.preferredWidth)) - minimumTotal;
-  const spareWidth = Math.max(0, contentWidth - minimumTotal);
-  const growthRatio = missingWidth > spareWidth ? spareWidth / missingWidth : 1;
+  const remainingWidth = Math.max(0, contentWidth - minimumTotal);
+  const growthRatio = missingWidth > remainingWidth ? remainingWidth / missingWidth : 1;
   const totalWidth = minimumTotal + missingWidth * growthRatio;
   return columns.map(({ columnIndex, minimumWidth, preferredWidth }) => {
     const width = minimumWidth + (preferredWidth - minimumWidth) * growthRatio;

@@ -5,7 +5,7 @@ import { buildSessionFixture } from './sessionFixture';
 
 const TEAM_NAMES = ['Red', 'Blue', 'Green', 'Yellow', 'Orange', 'Purple', 'Pink', 'Grey'];
 
-/** Builds last week's session, with saved teams among which the students are dealt in turn. */
+/** Builds last week's session, with saved teams among which the students are distributed in turn. */
 export function buildTeamSetChanges(fixture: ClassFixture, teamCount: number): RowChange[] {
   const { sessionId, changes } = buildSessionFixture(fixture, { daysAgo: 7, scoreCount: 0 });
   const toolInstanceId = randomUUID();

@@ -14,7 +14,7 @@ interface ReportExport {
   /** Opens the print dialog, or offers to share the PDF when there is no print service. */
   printReport: (report: Report) => Promise<void>;
   /** Opens a menu with Print, Share PDF and, for a report with a `csvTable`, CSV. */
-  openExportMenu: (report: ExportableReport, furtherItems?: MenuItem[]) => void;
+  openExportMenu: (report: ExportableReport, additionalItems?: MenuItem[]) => void;
 }
 
 function buildFileName(report: Report, extension: string): string {
@@ -51,7 +51,7 @@ export function useReportExport(): ReportExport {
     uri.then((createdUri) => fileSharing.shareFile(createdUri, mimeType)).catch(showFailure);
   };
 
-  const openExportMenu = (report: ExportableReport, furtherItems: MenuItem[] = []): void => {
+  const openExportMenu = (report: ExportableReport, additionalItems: MenuItem[] = []): void => {
     const { csvTable } = report;
     const items: MenuItem[] = [
       {
@@ -79,7 +79,7 @@ export function useReportExport(): ReportExport {
     sheets.openMenu({
       title: report.title,
       message: report.subtitle,
-      items: [...items, ...furtherItems],
+      items: [...items, ...additionalItems],
     });
   };
 

@@ -96,9 +96,9 @@ export interface ToolDefinition<Instance extends ToolInstanceRow = ToolInstanceR
   /** Adds a button to the session summary, which prints every instance's report as one document. */
   getCombinedReportLabels?(locale: Locale): { button: string; title: string };
   result?: ResultDefinition;
-  /** A part of the student folder: below the whole timeline, or above this tool's Results. */
+  /** A part of the student record: below the whole timeline, or above this tool's Results. */
   StudentSection?(props: { studentId: string }): ReactElement | null;
-  /** This tool's part of a student's printed folder. */
+  /** This tool's part of a student's printed record. */
   buildStudentBlocks?(source: {
     studentId: string;
     state: RootState;

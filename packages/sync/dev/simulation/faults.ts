@@ -13,7 +13,7 @@ export interface AppProcess {
   isKilled: boolean;
 }
 
-function waitForever(): Promise<never> {
+function createPendingPromise(): Promise<never> {
   return new Promise(() => undefined);
 }
 
@@ -79,12 +79,12 @@ export class FaultInjector {
 
   private async delayCall(appProcess: AppProcess): Promise<void> {
     if (this.shouldInject(0.1)) await new Promise<void>((resolve) => this.heldEvents.push(resolve));
-    if (appProcess.isKilled) await waitForever();
+    if (appProcess.isKilled) await createPendingPromise();
   }
 
   /** Sends the request when it is released, and holds the response in turn. */
   private transmit<T>(appProcess: AppProcess, send: () => Promise<T>): Promise<T> {
-    if (appProcess.isKilled) return waitForever();
+    if (appProcess.isKilled) return createPendingPromise();
     return new Promise((resolve, reject) => {
       const hold = (settle: () => void): void => {
         this.heldEvents.push(() => (appProcess.isKilled ? undefined : settle()));

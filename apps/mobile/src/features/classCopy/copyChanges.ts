@@ -73,8 +73,8 @@ export function buildCopyChanges(
     if (isCopied) return historyChanges;
     if (namesake) return [buildMergeChange(namesake, source), ...historyChanges];
     const { lastInitial, sex, birthYear, ability } = source;
-    const displaysAlike = findNamesakeIndexes([source], classmates).length > 0;
-    const firstName = displaysAlike
+    const hasNamesake = findNamesakeIndexes([source], classmates).length > 0;
+    const firstName = hasNamesake
       ? appendClassName(source.firstName, sourceClass)
       : source.firstName;
     const row = { id, classId, firstName, lastInitial, sex, birthYear, ability };

@@ -13,7 +13,7 @@ import { runWithLoadedClass } from '@/hooks/useLoadedClass';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
 import { buildCopyChanges, selectClassMembers } from './copyChanges';
-import { SameNameSheet } from './SameNameSheet';
+import { NamesakeMatchSheet } from './NamesakeMatchSheet';
 
 /** Each function resolves to false when nothing was copied. */
 interface StudentCopier {
@@ -41,7 +41,7 @@ export function useCopyStudents(
     if (students.length === 0) return plans;
     const distinctIds = await new Promise<ReadonlySet<string> | null>((resolve) =>
       sheets.open(
-        <SameNameSheet {...{ students, sourceClass, targetName }} onConfirm={resolve} />,
+        <NamesakeMatchSheet {...{ students, sourceClass, targetName }} onConfirm={resolve} />,
         () => resolve(null),
       ),
     );

@@ -128,7 +128,7 @@ test('a session left open yesterday is not offered', async () => {
   expect(screen.queryByRole('button', { name: /^Resume session/ })).toBeNull();
 });
 
-test('the class menu prints one folder for each student', async () => {
+test('the class menu prints one record for each student', async () => {
   const { services } = await renderClasses();
   await pressButton(/^5e B/);
   await pressButton('Class menu');

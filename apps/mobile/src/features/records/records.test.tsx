@@ -34,7 +34,7 @@ async function openRecord(studentIndex = 0) {
   return { app, getResults };
 }
 
-test.each(['12.5', '43.8', '9/10', '+1.5 km/h'])('the folder shows the figure %s', async (text) => {
+test.each(['12.5', '43.8', '9/10', '+1.5 km/h'])('the record shows the figure %s', async (text) => {
   await openRecord();
   expect(screen.getAllByText(text)).not.toHaveLength(0);
 });
@@ -116,7 +116,7 @@ test('a current exemption shows its last day', async () => {
   expect(screen.getByText(/^Excused until/)).toBeOnTheScreen();
 });
 
-test('the exported folder names no other student', async () => {
+test('the exported record names no other student', async () => {
   const { app } = await openRecord();
   await pressButton('Export the folder as a PDF');
   await pressButton('Print');

@@ -19,21 +19,21 @@ type FirstNameByKey = ReadonlyMap<string, string>;
 interface NamesakeSheetProps {
   entries: readonly ImportEntry[];
   /** Returns the keys of the lines that would still display like a classmate. */
-  findAlikeKeys: (firstNameByKey: FirstNameByKey) => string[];
+  findNamesakeKeys: (firstNameByKey: FirstNameByKey) => string[];
   onSave: (firstNameByKey: FirstNameByKey) => void;
   onNumber: () => void;
 }
 
 export function NamesakeSheet({
   entries,
-  findAlikeKeys,
+  findNamesakeKeys,
   onSave,
   onNumber,
 }: NamesakeSheetProps): ReactElement {
   const { t } = useLocale();
   const closeSheet = useCloseSheet();
   const [textByKey, setTextByKey] = useState<FirstNameByKey>(new Map());
-  const [alikeKeys, setAlikeKeys] = useState<string[]>([]);
+  const [namesakeKeys, setNamesakeKeys] = useState<string[]>([]);
   const shownEntries = [...entries]
     .sort((left, right) =>
       compareNames(formatStudentName(left.student), formatStudentName(right.student)),
@@ -42,8 +42,8 @@ export function NamesakeSheet({
 
   const submitForm = (): void => {
     const firstNameByKey = new Map([...textByKey].map(([key, text]) => [key, text.trim()]));
-    const remainingKeys = findAlikeKeys(firstNameByKey);
-    setAlikeKeys(remainingKeys);
+    const remainingKeys = findNamesakeKeys(firstNameByKey);
+    setNamesakeKeys(remainingKeys);
     if (shownEntries.some(({ line }) => remainingKeys.includes(line.key))) return;
     closeSheet();
     onSave(firstNameByKey);
@@ -74,7 +74,9 @@ export function NamesakeSheet({
             number: line.lineNumber,
           })}
           value={textByKey.get(line.key) ?? student.firstName}
-          error={alikeKeys.includes(line.key) ? t('rosterImport.namesakes.stillAlike') : undefined}
+          error={
+            namesakeKeys.includes(line.key) ? t('rosterImport.namesakes.unresolved') : undefined
+          }
           maxLength={MAX_FIRST_NAME_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
@@ -84,7 +86,7 @@ export function NamesakeSheet({
             </Text>
           }
           onChangeText={(text) => {
-            setAlikeKeys([]);
+            setNamesakeKeys([]);
             setTextByKey(new Map(textByKey).set(line.key, text));
           }}
         />

@@ -59,7 +59,9 @@ export function EntryRow({ entry, earlierStudent, onEdit, onToggle }: EntryRowPr
   const name = formatStudentName(student);
   const isNew = status === 'new';
   const isAmbiguous = line.isNameAmbiguous && student === line;
-  const warning = isNamesake ? t('rosterImport.alike') : isAmbiguous && t('rosterImport.ambiguous');
+  const warning = isNamesake
+    ? t('rosterImport.namesake')
+    : isAmbiguous && t('rosterImport.ambiguous');
   const details = [
     line.sourceName,
     student.sex && t(`students.sexes.${student.sex}`),

@@ -51,7 +51,7 @@ export function useImportActions({
     sheets.open(
       <NamesakeSheet
         entries={namesakes}
-        findAlikeKeys={(firstNameByKey) => {
+        findNamesakeKeys={(firstNameByKey) => {
           const renamedDraft = renameEntries(draft, namesakes, firstNameByKey);
           return listEntries(buildImportGroups(lines, renamedDraft, destination))
             .filter(({ isNamesake, status }) => isNamesake || status === 'existing')

@@ -23,7 +23,7 @@ export const rosterImport = {
   include: 'Import {{name}}',
   existing: 'Already in the class',
   excluded: 'Left out',
-  alike: 'Same name as a classmate',
+  namesake: 'Same name as a classmate',
   ambiguous: 'Check the last name',
   withHistory: 'With history from {{name}}',
   add_one: 'Add {{count}} student',
@@ -98,7 +98,7 @@ export const rosterImport = {
     message:
       'Only the initial is kept, so these students would look the same. Add a nickname or a middle name to the first name.',
     label: '{{name}} (line {{number}})',
-    stillAlike: 'Still the same as a classmate.',
+    unresolved: 'Still the same as a classmate.',
     number: 'Just number them',
   },
   history: {

@@ -25,7 +25,7 @@ export const rosterImport: typeof en.rosterImport = {
   include: 'Importer {{name}}',
   existing: 'Déjà dans la classe',
   excluded: 'Ne pas importer',
-  alike: 'Homonyme dans la classe',
+  namesake: 'Homonyme dans la classe',
   ambiguous: 'Vérifiez le nom',
   withHistory: 'Avec l’historique de {{name}}',
   add_one: 'Ajouter {{count}} élève',
@@ -100,7 +100,7 @@ export const rosterImport: typeof en.rosterImport = {
     message:
       'Seule l’initiale est conservée : ces élèves auraient le même nom. Ajoutez un surnom ou un deuxième prénom.',
     label: '{{name}} (ligne {{number}})',
-    stillAlike: 'Toujours identique à un camarade.',
+    unresolved: 'Toujours identique à un camarade.',
     number: 'Les numéroter',
   },
   history: {

@@ -86,7 +86,7 @@ test('a new counter opens on the last actions', async () => {
   expect(await screen.findByRole('button', { name: 'Remove: Goals' })).toBeOnTheScreen();
 });
 
-test('a count is corrected in the folder', async () => {
+test('a count is corrected in the record', async () => {
   const { getCounts } = await openCounter();
   await pressButton('Increase Adam B.');
   await pressButton('Done');

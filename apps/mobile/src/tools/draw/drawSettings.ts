@@ -19,7 +19,7 @@ export function getDrawSettings({ instance, previousInstance }: DrawContext): Dr
   );
 }
 
-/** Returns the drawn groups as Team rows. They wear bibs when there are enough colours. */
+/** Returns the drawn groups as Team rows. They have bib colours when there are enough colours. */
 export function buildGroupTeams(
   { id, sessionId, settings }: InstanceOf<'draw'>,
   { t }: Locale,

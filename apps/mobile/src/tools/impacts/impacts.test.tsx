@@ -85,7 +85,7 @@ test('the CSV export has the counts and the percentage of each zone', async () =
   expect(app.services.createdTexts[0]).toContain('Adam B.,0,0,,1,1,50,0,0,,1,1,50,');
 });
 
-test('removing the only impact in the folder deletes the Result', async () => {
+test('removing the only impact in the record deletes the Result', async () => {
   const { getResults } = await openImpacts();
   await tapCourt(50, 50);
   await pressButton('Done');

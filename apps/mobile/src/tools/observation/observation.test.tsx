@@ -155,7 +155,7 @@ test('the CSV export has numbers and leaves unobserved cells empty', async () =>
   expect(app.services.createdTexts[0]).toContain('Adam B.,2,,,2.0,\r\nAlice R.,,,,,Excused');
 });
 
-test('a correction in the folder can mark an unobserved criterion', async () => {
+test('a correction in the record can mark an unobserved criterion', async () => {
   const { getMarks } = await openQuickStart();
   await pressRadio('Adam B., 2 stars');
   await pressButton('Done');

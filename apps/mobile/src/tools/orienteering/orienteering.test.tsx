@@ -256,7 +256,7 @@ describe('time limit', () => {
     expect(app.services.audio.tracks).toHaveLength(1);
   });
 
-  test('the list of runners still out is longest first and marks those past the limit', async () => {
+  test('the list of unfinished runners is longest first and marks those past the limit', async () => {
     await startTwoRunners();
     await skipTime(250);
     await pressRadio('Still out · 2');
@@ -265,7 +265,7 @@ describe('time limit', () => {
     expect(second).toHaveAccessibleName(/^Adam B., Course A/);
   });
 
-  test('finishing names the runners who are still out', async () => {
+  test('finishing names the unfinished runners', async () => {
     await startTwoRunners();
     await pressButton('Finish');
     expect(screen.getByText(/^Still out: Camille D., Adam B./)).toBeOnTheScreen();

@@ -54,7 +54,7 @@ test('a late arrival gets the score of the team joined', async () => {
   expect(getPayload(lateArrival.row.id)).toMatchObject({ value: 7, teamName: 'Red' });
 });
 
-test('a correction in the folder reaches every member', async () => {
+test('a correction in the record reaches every member', async () => {
   const { fixture, getValues } = await scoreTeams();
   await act(() => router.push(`/classes/${fixture.classId}/students/${fixture.studentIds[0]}`));
   await pressButton(/Red · 2nd of 2/);

@@ -8,14 +8,14 @@ export function buildTableReport(
   source: Pick<ReportSource, 'classRow' | 'session' | 'locale'>,
   title: string,
   table: Omit<ReportTable, 'type'>,
-  furtherBlocks: ReportBlock[] = [],
+  additionalBlocks: ReportBlock[] = [],
 ): ExportableReport {
   const csvTable: ReportTable = { type: 'table', ...table };
   return {
     title,
     subtitle: formatReportSubtitle(source),
     language: source.locale.language,
-    sections: [{ blocks: [csvTable, ...furtherBlocks] }],
+    sections: [{ blocks: [csvTable, ...additionalBlocks] }],
     csvTable,
   };
 }

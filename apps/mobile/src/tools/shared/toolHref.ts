@@ -5,12 +5,12 @@ import type { Href } from 'expo-router';
 export function getToolHref(
   classId: string,
   instance: Pick<ToolInstanceRow, 'id' | 'tool' | 'sessionId'>,
-  furtherParams: Record<string, string> = {},
+  additionalParams: Record<string, string> = {},
 ): Href {
   return {
     pathname: '/classes/[classId]/tools/[toolId]',
     params: {
-      ...furtherParams,
+      ...additionalParams,
       classId,
       toolId: instance.tool,
       sessionId: instance.sessionId,

@@ -178,7 +178,7 @@ describe('a timed run', () => {
   });
 });
 
-test('a known MAS with no session can be corrected in the folder', async () => {
+test('a known MAS with no session can be corrected in the record', async () => {
   const { classId, studentIds, changes } = buildClassFixture({ studentCount: 1 });
   const row = {
     id: randomUUID(),

@@ -40,7 +40,7 @@ function SwimChecklistSheet({ studentId }: { studentId: string }): ReactElement 
   );
 }
 
-/** The student folder's card: the state of each step, and a tap for their names and dates. */
+/** The student record's card: the state of each step, and a tap for their names and dates. */
 export function SwimmingSection({ studentId }: { studentId: string }): ReactElement {
   const locale = useLocale();
   const sheets = useSheets();

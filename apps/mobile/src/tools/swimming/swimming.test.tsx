@@ -147,7 +147,7 @@ describe('by step', () => {
   });
 });
 
-describe('in the student folder', () => {
+describe('in the student record', () => {
   async function openRecord(stepCount: number) {
     const { classId, studentIds, changes } = buildClassFixture({ studentCount: 1 });
     const app = await renderApp({

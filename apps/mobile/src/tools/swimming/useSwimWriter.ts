@@ -37,11 +37,11 @@ export interface SwimWriter {
   validateForStudents: (studentIds: string[], stepNo: SwimStepNumber) => void;
 }
 
-/** Validates steps on `date`. `buildFurtherChanges` returns the rows that are written with them. */
+/** Validates steps on `date`. `buildAdditionalChanges` returns the rows that are written with them. */
 export function useSwimWriter(
   date: string,
   record: Recorder,
-  buildFurtherChanges?: (updates: StepUpdate[]) => RowChange[],
+  buildAdditionalChanges?: (updates: StepUpdate[]) => RowChange[],
 ): SwimWriter {
   const { t, formatDate } = useLocale();
   const store = useAppStore();
@@ -56,7 +56,7 @@ export function useSwimWriter(
       table: 'swimStep',
       row: { id: deriveSwimStepId(update.studentId, update.stepNo), ...update },
     }));
-    record(undoLabel, [...stepChanges, ...(buildFurtherChanges?.(updates) ?? [])]);
+    record(undoLabel, [...stepChanges, ...(buildAdditionalChanges?.(updates) ?? [])]);
   };
   const setStep = (
     { id, name }: Swimmer,

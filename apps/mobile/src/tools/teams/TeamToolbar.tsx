@@ -49,8 +49,8 @@ export function TeamToolbar({ context, settings, teams }: TeamToolbarProps): Rea
           isCompact
           variant="secondary"
           icon="scale-balance"
-          label={t(settings.mode === 'similar' ? 'teams.evenOut' : 'teams.regroup')}
-          onPress={actions.evenOut}
+          label={t(settings.mode === 'similar' ? 'teams.optimize' : 'teams.regroup')}
+          onPress={actions.optimize}
         />
         <IconButton icon="tune-variant" label={t('teams.options')} onPress={openOptions} />
         {buildReport && (

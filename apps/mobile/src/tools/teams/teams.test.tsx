@@ -61,7 +61,7 @@ test('editing reused teams leaves the earlier session unchanged', async () => {
     expect(getAllTeams()).toContainEqual(expect.objectContaining(team));
 });
 
-test('Even out keeps an excused member in the reused team', async () => {
+test('optimizing keeps an excused member in the reused team', async () => {
   const { getTeamName } = await reuseSavedTeams([1]);
   await pressButton('Even out');
   expect(getTeamName(1)).toBe('Red');
@@ -87,7 +87,7 @@ test('a late arrival joins without moving anyone', async () => {
   expect(fixture.studentIds.map((_, index) => getTeamName(index))).toEqual(expected);
 });
 
-test('Even out separates a pair to keep apart', async () => {
+test('optimizing separates a pair to keep apart', async () => {
   const { getTeamName } = await reuseSavedTeams();
   await pressButton('Options');
   await pressButton(/^Keep apart/);

@@ -32,15 +32,15 @@ import {
 export type TeamsContext = ToolContext<InstanceOf<'teams'>>;
 
 interface TeamActions {
-  /** Deals the present students again. The remaining teams keep their name and colour. */
+  /** Distributes the present students again. The remaining teams keep their name and colour. */
   build: (settings: TeamsSettings) => void;
   reuse: (savedTeams: readonly TeamRow[]) => void;
   setBalanceSexes: (balanceSexes: boolean) => void;
-  evenOut: () => void;
+  optimize: () => void;
   move: (entry: RosterEntry, teamId: string) => void;
   swap: (first: RosterEntry, second: RosterEntry) => void;
   addLateArrivals: (entries: readonly RosterEntry[]) => void;
-  /** A team that already wears `color` takes the edited team's former colour. */
+  /** A team that already has `color` takes the edited team's former colour. */
   edit: (team: TeamRow, name: string, color: BibColor | undefined) => void;
 }
 
@@ -60,8 +60,8 @@ export function useTeamActions(context: TeamsContext, settings: TeamsSettings): 
     return changedTeams.length > 0;
   };
 
-  /** One empty team for each bib colour that no team wears. */
-  const listSpareTeams = (): TeamInput[] => {
+  /** One empty team for each bib colour that no team has. */
+  const listUnusedTeams = (): TeamInput[] => {
     const unusedIds = BIB_COLORS.map((_, index) => deriveTeamId(instanceId, index)).filter(
       (id) => !teams.some((team) => team.id === id),
     );
@@ -89,10 +89,12 @@ export function useTeamActions(context: TeamsContext, settings: TeamsSettings): 
         return;
       }
       const nextLineups = buildLineups(students, nextSettings);
-      const builtTeams = [...teams, ...listSpareTeams()].slice(0, teamCount).map((team, index) => ({
-        ...team,
-        studentIds: (nextLineups[index] ?? []).map((student) => student.id),
-      }));
+      const builtTeams = [...teams, ...listUnusedTeams()]
+        .slice(0, teamCount)
+        .map((team, index) => ({
+          ...team,
+          studentIds: (nextLineups[index] ?? []).map((student) => student.id),
+        }));
       const removedTeams = teams.slice(teamCount).map((team) => ({ ...team, deleted: true }));
       const changes = [
         writer.buildInstanceChange({ settings: nextSettings }),
@@ -110,10 +112,10 @@ export function useTeamActions(context: TeamsContext, settings: TeamsSettings): 
       writer.record(t('teams.undoOptions'), [
         writer.buildInstanceChange({ settings: { ...settings, balanceSexes } }),
       ]),
-    evenOut() {
+    optimize() {
       const nextLineups = optimizeTeams(equalizeTeamSizes(lineups), settings);
-      const hasChanged = recordLineups(t('teams.undoEvenOut'), nextLineups);
-      showToast(t(hasChanged ? 'teams.evenedOut' : 'teams.alreadyEven'));
+      const hasChanged = recordLineups(t('teams.undoOptimize'), nextLineups);
+      showToast(t(hasChanged ? 'teams.optimized' : 'teams.alreadyOptimal'));
     },
     move({ student, name }, teamId) {
       const teamIndex = teams.findIndex((team) => team.id === teamId);
@@ -134,14 +136,14 @@ export function useTeamActions(context: TeamsContext, settings: TeamsSettings): 
       showToast(messages.join(' '));
     },
     edit(team, name, color) {
-      const otherWearers = teams.filter(
+      const sameColorTeams = teams.filter(
         (row) => row.id !== team.id && color && row.color === color,
       );
       writer.record(
         team.name,
         buildTeamChanges([
           recolorTeam({ ...team, name }, color),
-          ...otherWearers.map((row) => recolorTeam(row, findBibColor(team))),
+          ...sameColorTeams.map((row) => recolorTeam(row, findBibColor(team))),
         ]),
       );
     },

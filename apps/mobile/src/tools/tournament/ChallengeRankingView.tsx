@@ -11,7 +11,7 @@ import type { MatchProps } from './LiveMatchCard';
 import { formatCourtName, getTeamDisplay } from './tournamentFormat';
 import { getAbsentTeamIds, getChallengeRanking, getPoolStandings } from './tournamentState';
 
-/** The ladder. A tap issues a challenge, or types the score of the one being played. */
+/** The challenge ranking. A tap issues a challenge, or types the score of the one being played. */
 export function ChallengeRankingView({
   tournament,
   actions,
@@ -118,7 +118,7 @@ export function ChallengeRankingView({
   return (
     <>
       <Text variant="caption" color="textSecondary">
-        {t('tournament.ladderHint')}
+        {t('tournament.rankingHint')}
       </Text>
       <ListCard>{ranking.map(renderTeam)}</ListCard>
     </>

@@ -36,7 +36,7 @@ export function CourtsView({
           {!showsStandings && (
             <Button
               variant="secondary"
-              label={t(isChallenge ? 'tournament.seeLadder' : 'tournament.seeStandings')}
+              label={t(isChallenge ? 'tournament.seeRanking' : 'tournament.seeStandings')}
               onPress={onShowStandings}
             />
           )}

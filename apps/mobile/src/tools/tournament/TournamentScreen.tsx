@@ -19,7 +19,7 @@ import { useTournamentWriter } from './useTournamentWriter';
 
 const VIEWS_BY_FORMAT = {
   roundRobin: ['courts', 'matches', 'standings'],
-  challenge: ['ladder', 'courts', 'matches'],
+  challenge: ['ranking', 'courts', 'matches'],
 } as const;
 
 type View = (typeof VIEWS_BY_FORMAT)[keyof typeof VIEWS_BY_FORMAT][number];
@@ -87,12 +87,12 @@ function TournamentBoard({ context, instance }: TournamentBoardProps): ReactElem
         <CourtsView
           tournament={tournament}
           actions={actions}
-          onShowStandings={() => setView(isChallenge ? 'ladder' : 'standings')}
+          onShowStandings={() => setView(isChallenge ? 'ranking' : 'standings')}
         />
       )}
       {view === 'matches' && <MatchesView tournament={tournament} actions={actions} />}
       {view === 'standings' && <StandingsView tournament={tournament} />}
-      {view === 'ladder' && <ChallengeRankingView tournament={tournament} actions={actions} />}
+      {view === 'ranking' && <ChallengeRankingView tournament={tournament} actions={actions} />}
     </ToolScreen>
   );
 }

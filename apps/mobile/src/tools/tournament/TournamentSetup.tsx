@@ -168,13 +168,13 @@ export function TournamentSetup({ context }: { context: TournamentContext }): Re
         )}
         {!isRoundRobin && previousChallenge && (
           <ToggleRow
-            label={t('tournament.continueLadder')}
+            label={t('tournament.continueRanking')}
             hint={
               continuesChallenge
-                ? t('tournament.continueLadderHint', {
+                ? t('tournament.continueRankingHint', {
                     date: locale.formatDate(previousChallenge.instance.createdAt, 'medium'),
                   })
-                : t('tournament.newLadderHint')
+                : t('tournament.newRankingHint')
             }
             value={continuesChallenge}
             onChange={setContinuesChallenge}

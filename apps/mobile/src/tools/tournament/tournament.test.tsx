@@ -88,7 +88,7 @@ describe('round-robin', () => {
     expect(getRanks()).toEqual([1, 1, 2, 2]);
   });
 
-  test('leaving does not restore a rank that was deleted from a folder', async () => {
+  test('leaving does not restore a rank that was deleted from a record', async () => {
     const { app, fixture } = await playMatch();
     const [result] = app.getClassRows('result', fixture.classId);
     await act(() =>
@@ -134,17 +134,17 @@ describe('round-robin', () => {
 });
 
 describe('challenge', () => {
-  const getLadderNames = () =>
+  const getRankedNames = () =>
     screen
       .getAllByRole('button', { name: /^\d+(st|nd|rd|th), / })
       .map((row) => String(row.props.accessibilityLabel).split(', ')[1]);
 
-  async function openLadder() {
+  async function openChallengeRanking() {
     const opened = await openTournament(4);
     await pressRadio(/^Students/);
     await pressRadio(/^Challenge/);
     await pressButton('Open the ladder');
-    return { ...opened, names: getLadderNames() };
+    return { ...opened, names: getRankedNames() };
   }
 
   async function playFourthAgainstSecond(homeScore: string, awayScore: string) {
@@ -154,7 +154,7 @@ describe('challenge', () => {
   }
 
   test('only the two ranks above can be challenged', async () => {
-    const { names } = await openLadder();
+    const { names } = await openChallengeRanking();
     await pressButton(/^4th, /);
     expect(
       screen.getAllByRole('button', { name: /^Play / }).map((row) => row.props.accessibilityLabel),
@@ -162,13 +162,13 @@ describe('challenge', () => {
   });
 
   test('a challenger who wins swaps with the defender', async () => {
-    const { names } = await openLadder();
+    const { names } = await openChallengeRanking();
     await playFourthAgainstSecond('11', '5');
-    expect(getLadderNames()).toEqual([names[0], names[3], names[2], names[1]]);
+    expect(getRankedNames()).toEqual([names[0], names[3], names[2], names[1]]);
   });
 
   test('an absent student is skipped when counting ranks', async () => {
-    const { app, fixture, names } = await openLadder();
+    const { app, fixture, names } = await openChallengeRanking();
     const student = app
       .getClassRows('student', fixture.classId)
       .find(({ firstName }) => names[1]!.startsWith(firstName))!;
@@ -184,15 +184,15 @@ describe('challenge', () => {
     expect(screen.getByRole('button', { name: `Play ${names[0]}, 1st` })).toBeOnTheScreen();
   });
 
-  test('a new ladder continues the last one, with newcomers at the bottom', async () => {
-    const { app, fixture } = await openLadder();
+  test('a new challenge ranking continues the last one, with newcomers at the bottom', async () => {
+    const { app, fixture } = await openChallengeRanking();
     await playFourthAgainstSecond('11', '5');
-    const expected = [...getLadderNames(), 'Zoé Z.'];
+    const expected = [...getRankedNames(), 'Zoé Z.'];
     await pressButton('Done');
     await act(() => app.syncEngine.writeRows([buildLateArrival(fixture.classId)]));
     await pressButton('Tournament');
     await pressButton('Start a new one');
     await pressButton('Open the ladder');
-    expect(getLadderNames()).toEqual(expected);
+    expect(getRankedNames()).toEqual(expected);
   });
 });

@@ -85,7 +85,7 @@ function splitIntoPools(draft: TournamentDraft, roster: readonly RosterEntry[]):
   const { settings, teams, previousChallenge } = draft;
   const presentTeams = filterPresentTeams(teams, roster);
   if (settings.format === 'challenge') {
-    // An absent team stays on the ladder, to find its rank again when it returns.
+    // An absent team stays on the challenge ranking, to find its rank again when it returns.
     const rankedTeams = teams.filter(
       (team) => presentTeams.includes(team) || isRankedIn(previousChallenge, team),
     );

@@ -88,7 +88,7 @@ test('the observation sheets print from the summary', async () => {
   ]);
 });
 
-test('feedback can be corrected from the student folder', async () => {
+test('feedback can be corrected from the student record', async () => {
   const { classId, studentIds, getFeedback } = await renderSummary();
   await pressRadio('Adam B., Partial');
   await act(() => router.push(`/classes/${classId}/students/${studentIds[0]}`));

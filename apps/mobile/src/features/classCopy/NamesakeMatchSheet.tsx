@@ -6,7 +6,7 @@ import { Column, ListRow, Toggle } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { appendClassName } from './copyChanges';
 
-interface SameNameSheetProps {
+interface NamesakeMatchSheetProps {
   /** The students of `sourceClass` whose name is already in the target class. */
   students: readonly StudentRow[];
   sourceClass: ClassRow;
@@ -16,12 +16,12 @@ interface SameNameSheetProps {
 }
 
 /** Asks which students are the same person as their namesake in the target class. */
-export function SameNameSheet({
+export function NamesakeMatchSheet({
   students,
   sourceClass,
   targetName,
   onConfirm,
-}: SameNameSheetProps): ReactElement {
+}: NamesakeMatchSheetProps): ReactElement {
   const { t } = useLocale();
   const closeSheet = useCloseSheet();
   const [distinctIds, setDistinctIds] = useState<ReadonlySet<string>>(new Set());
