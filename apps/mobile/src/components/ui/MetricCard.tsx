@@ -25,7 +25,13 @@ export function MetricCard({
       <Text variant="overline" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
-      <Text variant="figure" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant="figure"
+        style={styles.value}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {value}
       </Text>
       {children}
@@ -38,4 +44,8 @@ export function MetricCard({
   );
 }
 
-const styles = StyleSheet.create({ card: { flex: 1, padding: spacing.md, gap: spacing.xxs } });
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: spacing.md, gap: spacing.xxs },
+  // Five characters, such as "100 %", fit a third of a 360 pt screen.
+  value: { fontSize: 24, marginRight: -spacing.xs },
+});

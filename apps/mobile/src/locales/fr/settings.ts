@@ -12,7 +12,7 @@ export const settings: typeof en.settings = {
     title: 'Exporter mes données',
     message: 'Un ZIP de fichiers CSV et JSON avec toutes vos classes et tous vos résultats.',
     start: 'Préparer un export',
-    restart: 'En préparer un autre',
+    restart: 'Nouvel export',
     preparing: 'Préparation de l’export… {{percent}} %',
     ready: 'Votre export du {{date}} est prêt. Il sera supprimé le {{expiryDate}}.',
     failed: 'L’export n’a pas pu être préparé. Réessayez.',

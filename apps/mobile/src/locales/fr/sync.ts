@@ -36,7 +36,7 @@ export const sync: typeof en.sync = {
     current: 'Actuelle',
     other: 'Autre version',
     deleted: 'Supprimé',
-    keep: 'Garder celle-ci',
+    keep: 'La garder',
   },
   failed: {
     title: 'Refusé par le serveur',
