@@ -7,7 +7,7 @@ import { useRuntime } from '@/hooks/useRuntime';
 import type { Credentials } from '@/state/authSlice';
 import { PasswordField } from './AccountFields';
 import { useAccountForm } from './useAccountForm';
-import { useEndSignIn } from './useSignOut';
+import { useEndSignIn } from './useEndSignIn';
 
 export function AccountDeletionSheet({ token, teacher }: Credentials): ReactElement {
   const { t } = useLocale();

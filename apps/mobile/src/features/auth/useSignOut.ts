@@ -1,22 +1,8 @@
-import { selectSyncSummary, type RemoveData } from '@chalkline/sync';
+import { selectSyncSummary } from '@chalkline/sync';
 import { useSheets } from '@/components/sheets';
-import { useToast } from '@/components/ToastHost';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
-import { signedOut } from '@/state/authSlice';
-
-/** Returns the function that closes the local store and leads to sign-in. */
-export function useEndSignIn(): (removeData: RemoveData) => Promise<void> {
-  const { t } = useLocale();
-  const { store, syncEngine } = useRuntime();
-  const showToast = useToast();
-  return async (removeData) => {
-    await syncEngine
-      .close({ removeData })
-      .catch(() => showToast(t('account.signOut.removalFailed'), 'danger'));
-    store.dispatch(signedOut());
-  };
-}
+import { useEndSignIn } from './useEndSignIn';
 
 /** Returns the function that asks, then signs out. Unsynced data stays on the device. */
 export function useSignOut(token: string): () => Promise<void> {

@@ -23,12 +23,12 @@ import {
   Screen,
   SectionHeader,
 } from '@/components/ui';
+import { ClassValuesSheet } from '@/features/classes/ClassValuesSheet';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useToday } from '@/hooks/useClockValue';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
 import { useLocale } from '@/hooks/useLocale';
 import { useChildRows } from '@/hooks/useRows';
-import { ClassValuesSheet } from './ClassValuesSheet';
 import { selectClassMembers } from './copyChanges';
 import { CopyStudentRow } from './CopyStudentRow';
 import { useCopyStudents } from './useCopyStudents';

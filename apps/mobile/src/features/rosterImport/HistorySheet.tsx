@@ -2,7 +2,7 @@ import { formatStudentName, type HistoryProposal } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { FormSheet, useCloseSheet } from '@/components/sheets';
 import { Column, ListRow, Toggle } from '@/components/ui';
-import { describeHistory } from '@/features/classCopy/CopyStudentRow';
+import { describeHistory } from '@/features/classCopy/historyFormat';
 import { useLocale } from '@/hooks/useLocale';
 import type { EarlierStudent, ImportDraft } from './importDraft';
 

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useSheets } from '@/components/sheets';
 import { ListCardItem } from '@/components/ui';
-import { ClassValuesSheet } from '@/features/classCopy/ClassValuesSheet';
+import { ClassValuesSheet } from '@/features/classes/ClassValuesSheet';
 import { EntryEditorSheet } from './EntryEditorSheet';
 import { setClassValues, type ImportDraft, type ImportGroup } from './importDraft';
 import { EntryRow, GroupHeader } from './PreviewRows';

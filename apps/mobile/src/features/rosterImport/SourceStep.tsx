@@ -23,7 +23,7 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
-import { ClassValuesSheet } from '@/features/classCopy/ClassValuesSheet';
+import { ClassValuesSheet } from '@/features/classes/ClassValuesSheet';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
 import { readImportSource, type ImportDestination, type ImportSource } from './importDraft';

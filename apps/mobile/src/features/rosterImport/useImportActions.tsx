@@ -1,7 +1,7 @@
 import { numberNamesakes, type RosterLine } from '@chalkline/domain';
 import { useSheets } from '@/components/sheets';
 import { useToast } from '@/components/ToastHost';
-import { ClassValuesSheet } from '@/features/classCopy/ClassValuesSheet';
+import { ClassValuesSheet } from '@/features/classes/ClassValuesSheet';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
 import { buildImportChanges } from './importChanges';

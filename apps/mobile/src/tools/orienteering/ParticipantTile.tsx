@@ -22,9 +22,9 @@ import type { InstanceOf, ToolContext } from '../types';
 import type { OrienteeringSettings } from './eventSetup';
 import { formatScore } from './orienteeringFormat';
 import { buildStartChanges, filterParticipantResults, type Participant } from './participants';
-import { useIsOverdue } from './RunClock';
 import { RunSheet } from './RunSheet';
 import { useCourseChoice } from './useCourseChoice';
+import { useIsOverdue } from './useIsOverdue';
 
 interface ParticipantTileProps {
   context: ToolContext<InstanceOf<'orienteering'>>;

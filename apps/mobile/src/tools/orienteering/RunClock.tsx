@@ -3,17 +3,6 @@ import { toTimestamp, type OrienteeringRun } from '@chalkline/domain';
 import type { ReactElement } from 'react';
 import { ClockText } from '@/components/ClockText';
 import type { TextProps } from '@/components/ui/Text';
-import { useHasElapsed } from '@/hooks/useClockValue';
-
-/** Returns whether the unfinished `run` has reached `timeLimitS`. */
-export function useIsOverdue(
-  timerState: TimerState | null,
-  run: OrienteeringRun | undefined,
-  timeLimitS: number | null | undefined,
-): boolean {
-  const isLimited = run?.finishOffsetS === null && timeLimitS;
-  return useHasElapsed(timerState, isLimited ? run.startOffsetS + timeLimitS : null);
-}
 
 interface RunClockProps extends TextProps {
   timerState: TimerState;

@@ -19,8 +19,9 @@ import { useServices } from '@/hooks/useRuntime';
 import { formatScore } from './orienteeringFormat';
 import type { OrienteeringResult } from './participants';
 import { RunCard } from './RunCard';
-import { RunClock, useIsOverdue } from './RunClock';
+import { RunClock } from './RunClock';
 import { useCourseChoice } from './useCourseChoice';
+import { useIsOverdue } from './useIsOverdue';
 import { useRunEditor, type RunEditor } from './useRunEditor';
 import { useRunMenu } from './useRunMenu';
 

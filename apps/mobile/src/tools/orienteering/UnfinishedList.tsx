@@ -8,8 +8,9 @@ import { sizes } from '@/theme';
 import type { ToolContext } from '../types';
 import { formatScore } from './orienteeringFormat';
 import type { StartedParticipant } from './participants';
-import { RunClock, useIsOverdue } from './RunClock';
+import { RunClock } from './RunClock';
 import { RunSheet } from './RunSheet';
+import { useIsOverdue } from './useIsOverdue';
 import { useRunEditor } from './useRunEditor';
 import { useStartedParticipants } from './useStartedParticipants';
 

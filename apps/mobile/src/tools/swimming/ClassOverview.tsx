@@ -13,7 +13,7 @@ import { spacing } from '@/theme';
 import { getToolHref } from '../shared';
 import { formatSwimStatus, StepSegments, SwimBadge } from './SwimProgress';
 import { usePrintCertificates } from './usePrintCertificates';
-import type { SwimmingContext } from './useSwimWriter';
+import type { SwimmingContext } from './useSessionSwimWriter';
 
 interface ClassOverviewProps {
   context: SwimmingContext;

@@ -8,7 +8,7 @@ import { ToolScreen } from '../shared';
 import { ScrollArea } from '../shared/marking';
 import { PrintCertificateButton } from './PrintCertificateButton';
 import { SwimChecklist, SwimStatusCard } from './SwimChecklist';
-import { useSessionSwimWriter, type SwimmingContext } from './useSwimWriter';
+import { useSessionSwimWriter, type SwimmingContext } from './useSessionSwimWriter';
 
 interface SwimmerScreenProps {
   context: SwimmingContext;

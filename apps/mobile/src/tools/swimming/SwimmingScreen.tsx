@@ -12,7 +12,7 @@ import { ClassOverview, PrintAllButton } from './ClassOverview';
 import { selectCurrentStep, StepView, ValidateEveryoneButton } from './StepView';
 import { SwimmerScreen } from './SwimmerScreen';
 import { buildSwimmingReport } from './swimmingReports';
-import { useSessionSwimWriter, type SwimmingContext } from './useSwimWriter';
+import { useSessionSwimWriter, type SwimmingContext } from './useSessionSwimWriter';
 
 function ClassScreen({ context }: { context: SwimmingContext }): ReactElement {
   const locale = useLocale();

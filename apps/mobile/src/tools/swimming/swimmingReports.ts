@@ -1,4 +1,4 @@
-import type { ClassRow, SwimStepRow } from '@chalkline/api';
+import type { SwimStepRow } from '@chalkline/api';
 import {
   countValidatedSteps,
   filterStepsUntil,
@@ -7,7 +7,7 @@ import {
   SWIM_STEP_COUNT,
   SWIM_STEP_NUMBERS,
 } from '@chalkline/domain';
-import type { Report, ReportBlock, ReportSection, ReportTable } from '@chalkline/reports';
+import type { ReportBlock, ReportTable } from '@chalkline/reports';
 import { selectChildRows } from '@chalkline/sync';
 import type { ExportableReport } from '@/hooks/useReportExport';
 import type { Locale } from '@/locales';
@@ -16,15 +16,10 @@ import { buildTableReport } from '../shared';
 import { buildRosterTable } from '../shared/marking';
 import type { ReportSource } from '../types';
 
-const ATTESTATIONS = ['continuous', 'alert', 'rules', 'limits'] as const;
-const FIELDS = ['fullName', 'birthDate', 'school', 'issueDate'] as const;
-
-interface Candidate {
-  name: string;
-  steps: readonly SwimStepRow[];
-}
-
-function buildStepChecklist(steps: readonly SwimStepRow[], { t, formatDate }: Locale): ReportBlock {
+export function buildStepChecklist(
+  steps: readonly SwimStepRow[],
+  { t, formatDate }: Locale,
+): ReportBlock {
   return {
     type: 'checklist',
     items: SWIM_STEP_NUMBERS.map((stepNo) => {
@@ -35,65 +30,6 @@ function buildStepChecklist(steps: readonly SwimStepRow[], { t, formatDate }: Lo
         detail: validatedAt ? formatDate(validatedAt, 'long') : undefined,
       };
     }),
-  };
-}
-
-function buildCertificateBlocks(
-  { name, steps }: Candidate,
-  date: string,
-  locale: Locale,
-): ReportBlock[] {
-  const { t } = locale;
-  return [
-    {
-      type: 'recipient',
-      introduction: t('swimming.certificate.introduction'),
-      name,
-      statement: t('swimming.certificate.statement', { date: locale.formatDate(date, 'long') }),
-    },
-    { type: 'badge', text: t('swimming.validatedBadge') },
-    { type: 'fields', labels: FIELDS.map((field) => t(`swimming.certificate.${field}`)) },
-    { type: 'heading', text: t('swimming.certificate.courseHeading') },
-    buildStepChecklist(steps, locale),
-    { type: 'heading', text: t('swimming.certificate.attestationHeading') },
-    {
-      type: 'checklist',
-      items: ATTESTATIONS.map((key) => ({
-        label: t(`swimming.certificate.attestations.${key}`),
-        isChecked: false,
-      })),
-    },
-    {
-      type: 'signatures',
-      labels: [t('swimming.certificate.teacherSignature'), t('swimming.certificate.headSignature')],
-    },
-  ];
-}
-
-/** Builds one page for each of the `candidates` who has all ten steps. */
-export function buildCertificates(
-  classRow: ClassRow,
-  candidates: Candidate[],
-  locale: Locale,
-): Report {
-  const classLabel = [classRow.name, classRow.schoolYear].filter(Boolean).join(' · ');
-  const sections = candidates.flatMap((candidate): ReportSection[] => {
-    const date = getCertificateDate(candidate.steps);
-    if (date === null) return [];
-    return [
-      {
-        layout: 'certificate',
-        subtitle: classLabel,
-        blocks: buildCertificateBlocks(candidate, date, locale),
-      },
-    ];
-  });
-  return {
-    title: locale.t('swimming.certificate.title'),
-    // The report's subtitle names the PDF file.
-    subtitle: candidates.length === 1 ? candidates[0]?.name : classLabel,
-    language: locale.language,
-    sections,
   };
 }
 

@@ -3,7 +3,7 @@ import { selectChildRows } from '@chalkline/sync';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
-import { buildCertificates } from './swimmingReports';
+import { buildCertificates } from './certificateReport';
 import type { Swimmer } from './useSwimWriter';
 
 /** Returns the function that prints the certificates of those `swimmers` who have all ten steps. */

@@ -1,5 +1,4 @@
 import {
-  buildSwimPayload,
   deriveSwimStepId,
   getStepDate,
   SWIM_STEP_NUMBERS,
@@ -10,10 +9,6 @@ import { useSheets } from '@/components/sheets';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import type { Recorder } from '@/hooks/useRecorder';
-import { useToolWriter } from '../shared';
-import type { InstanceOf, ToolContext } from '../types';
-
-export type SwimmingContext = ToolContext<InstanceOf<'swimming'>>;
 
 export interface Swimmer {
   id: string;
@@ -103,31 +98,4 @@ export function useSwimWriter(
         studentIds.map((studentId) => ({ studentId, stepNo })),
       ),
   };
-}
-
-/** Validates steps on the session's date, and writes each student's Result of the session. */
-export function useSessionSwimWriter(
-  context: SwimmingContext,
-  view: 'student' | 'step',
-): SwimWriter {
-  const store = useAppStore();
-  const writer = useToolWriter(context);
-  const { date } = context.session;
-
-  const record: Recorder = (undoLabel, changes) => {
-    if (context.instance?.settings.view !== view)
-      writer.write([writer.buildInstanceChange({ settings: { view } })]);
-    writer.record(undoLabel, changes);
-  };
-
-  return useSwimWriter(date, record, (updates) =>
-    [...new Set(updates.map((update) => update.studentId))].flatMap((studentId) => {
-      const studentUpdates = updates.filter((update) => update.studentId === studentId);
-      const unchangedSteps = selectChildRows(store.getState(), 'swimStep', studentId).filter(
-        (step) => !studentUpdates.some((update) => update.stepNo === step.stepNo),
-      );
-      const payload = buildSwimPayload([...unchangedSteps, ...studentUpdates], date);
-      return writer.buildResultUpdate(studentId, 'swim', payload);
-    }),
-  );
 }

@@ -7,8 +7,10 @@ import { useLocale } from '@/hooks/useLocale';
 import type { RosterEntry } from '@/hooks/useRoster';
 import type { ToolContext } from '../../types';
 import { ToolScreen } from '../ToolScreen';
+import { NobodyPresent } from './NobodyPresent';
 import { ScrollArea } from './ScrollArea';
-import { NobodyPresent, StudentSelector, useSelectedStudent } from './StudentSelector';
+import { StudentSelector } from './StudentSelector';
+import { useSelectedStudent } from './useSelectedStudent';
 
 interface MarkingScreenProps<Tool extends ResultTool> {
   context: ToolContext;

@@ -9,36 +9,14 @@ import {
 } from 'react-native';
 import { Sheet, useCloseSheet, useSheets } from '@/components/sheets';
 import { StudentGrid, StudentTile } from '@/components/studentGrid';
-import { Chip, EmptyState, IconButton, Row } from '@/components/ui';
+import { Chip, IconButton, Row } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent, formatNameWithStatus, type RosterEntry } from '@/hooks/useRoster';
+import { formatNameWithStatus } from '@/hooks/useRoster';
 import { sizes } from '@/theme';
 import type { ToolContext } from '../../types';
 import { useInstanceResults } from '../useInstanceResults';
 
 const PICKER_HEIGHT_RATIO = 0.68;
-
-/** Falls back to the first present student; the entry is undefined if nobody is present. */
-export function useSelectedStudent(
-  roster: readonly RosterEntry[],
-): [RosterEntry | undefined, (studentId: string) => void] {
-  const [selectedId, setSelectedId] = useState<string>();
-  const presentEntries = filterPresent(roster);
-  const entry = presentEntries.find(({ student }) => student.id === selectedId);
-  return [entry ?? presentEntries[0], setSelectedId];
-}
-
-export function NobodyPresent(): ReactElement {
-  const { t } = useLocale();
-  return (
-    <EmptyState
-      icon="account-off-outline"
-      tone="info"
-      title={t('marking.nobodyPresentTitle')}
-      message={t('marking.nobodyPresentMessage')}
-    />
-  );
-}
 
 interface StudentSelectorProps<Tool extends ResultTool> {
   context: ToolContext;

@@ -2,9 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { FormSheet, useCloseSheet } from '@/components/sheets';
-import { ClassFields } from '@/features/classes/ClassFields';
-import { buildClassSchema, type ClassValues } from '@/features/classes/classSchema';
 import { useLocale } from '@/hooks/useLocale';
+import { ClassFields } from './ClassFields';
+import { buildClassSchema, type ClassValues } from './classSchema';
 
 interface ClassValuesSheetProps {
   defaultValues: ClassValues;
