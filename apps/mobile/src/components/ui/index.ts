@@ -22,4 +22,5 @@ export { Stepper } from './Stepper';
 export { Text } from './Text';
 export { FormTextField, TextField } from './TextField';
 export { Toggle } from './Toggle';
+export { ToggleRow } from './ToggleRow';
 export { Touchable } from './Touchable';

@@ -1,7 +1,7 @@
 import type { StudentRow } from '@chalkline/api';
 import { filterResults, formatStudentName, getStudentInitials } from '@chalkline/domain';
 import type { ReactElement } from 'react';
-import { Avatar, ListRow, Toggle } from '@/components/ui';
+import { Avatar, ToggleRow } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { useChildRows } from '@/hooks/useRows';
 import { describeHistory } from './historyFormat';
@@ -25,7 +25,7 @@ export function CopyStudentRow({
   const swimSteps = useChildRows('swimStep', student.id);
   const name = formatStudentName(student);
   return (
-    <ListRow
+    <ToggleRow
       title={name}
       subtitle={
         copiedToName
@@ -33,13 +33,9 @@ export function CopyStudentRow({
           : describeHistory({ masResults, swimSteps }, locale)
       }
       leading={<Avatar shape="circle" tone="info" initials={getStudentInitials(student)} />}
-      trailing={
-        <Toggle
-          label={locale.t('classCopy.include', { name })}
-          value={isSelected}
-          onChange={onToggle}
-        />
-      }
+      toggleLabel={locale.t('classCopy.include', { name })}
+      value={isSelected}
+      onChange={onToggle}
     />
   );
 }

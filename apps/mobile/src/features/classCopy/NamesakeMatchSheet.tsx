@@ -2,7 +2,7 @@ import type { ClassRow, StudentRow } from '@chalkline/api';
 import { formatStudentName, toggleMember } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { FormSheet, useCloseSheet } from '@/components/sheets';
-import { Column, ListRow, Toggle } from '@/components/ui';
+import { Column, ToggleRow } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { appendClassName } from './copyChanges';
 
@@ -42,7 +42,7 @@ export function NamesakeMatchSheet({
           const firstName = appendClassName(student.firstName, sourceClass);
           const isSame = !distinctIds.has(student.id);
           return (
-            <ListRow
+            <ToggleRow
               key={student.id}
               title={name}
               subtitle={
@@ -52,13 +52,9 @@ export function NamesakeMatchSheet({
                       name: formatStudentName({ ...student, firstName }),
                     })
               }
-              trailing={
-                <Toggle
-                  label={t('classCopy.namesakes.toggle', { name })}
-                  value={isSame}
-                  onChange={() => setDistinctIds(toggleMember(distinctIds, student.id))}
-                />
-              }
+              toggleLabel={t('classCopy.namesakes.toggle', { name })}
+              value={isSame}
+              onChange={() => setDistinctIds(toggleMember(distinctIds, student.id))}
             />
           );
         })}

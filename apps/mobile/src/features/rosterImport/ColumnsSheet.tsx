@@ -13,7 +13,7 @@ import {
   Column,
   ListCard,
   ListRow,
-  Toggle,
+  ToggleRow,
   type IconName,
 } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
@@ -103,30 +103,20 @@ function MappingOptions({ sheet: { grid, mapping }, onChange }: MappingEditorPro
     detectRosterMapping(grid).headerRowIndex ?? grid.rows.findIndex((row) => row.some(Boolean));
   return (
     <ListCard>
-      <ListRow
+      <ToggleRow
         title={t('rosterImport.columns.hasHeader')}
-        trailing={
-          <Toggle
-            label={t('rosterImport.columns.hasHeader')}
-            value={mapping.headerRowIndex !== null}
-            onChange={(hasHeader) =>
-              onChange({ ...mapping, headerRowIndex: hasHeader ? findHeaderRowIndex() : null })
-            }
-          />
+        value={mapping.headerRowIndex !== null}
+        onChange={(hasHeader) =>
+          onChange({ ...mapping, headerRowIndex: hasHeader ? findHeaderRowIndex() : null })
         }
       />
       {nameOptions.map((option) => (
-        <ListRow
+        <ToggleRow
           key={option}
           title={t(`rosterImport.columns.${option}`)}
           subtitle={t(`rosterImport.columns.${option}Hint`)}
-          trailing={
-            <Toggle
-              label={t(`rosterImport.columns.${option}`)}
-              value={mapping[option] ?? false}
-              onChange={(value) => onChange({ ...mapping, [option]: value })}
-            />
-          }
+          value={mapping[option] ?? false}
+          onChange={(value) => onChange({ ...mapping, [option]: value })}
         />
       ))}
     </ListCard>

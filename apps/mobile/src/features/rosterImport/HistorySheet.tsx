@@ -1,7 +1,7 @@
 import { formatStudentName, type HistoryProposal } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { FormSheet, useCloseSheet } from '@/components/sheets';
-import { Column, ListRow, Toggle } from '@/components/ui';
+import { Column, ToggleRow } from '@/components/ui';
 import { describeHistory } from '@/features/classCopy/historyFormat';
 import { useLocale } from '@/hooks/useLocale';
 import type { EarlierStudent, ImportDraft } from './importDraft';
@@ -57,23 +57,19 @@ export function HistorySheet({
       <Column gap="none">
         {proposals.flatMap(({ entry: { line }, candidates }) =>
           candidates.map((candidate) => (
-            <ListRow
+            <ToggleRow
               key={`${line.key}/${candidate.id}`}
               title={line.sourceName}
               subtitle={[
                 `${formatStudentName(candidate)} · ${candidate.className} · ${candidate.schoolYear}`,
                 describeHistory(candidate.history, locale),
               ].join('\n')}
-              trailing={
-                <Toggle
-                  label={t('rosterImport.history.toggle', {
-                    name: line.sourceName,
-                    className: candidate.className,
-                  })}
-                  value={matches.get(line.key)?.id === candidate.id}
-                  onChange={(isMatch) => setMatch(line.key, candidate, isMatch)}
-                />
-              }
+              toggleLabel={t('rosterImport.history.toggle', {
+                name: line.sourceName,
+                className: candidate.className,
+              })}
+              value={matches.get(line.key)?.id === candidate.id}
+              onChange={(isMatch) => setMatch(line.key, candidate, isMatch)}
             />
           )),
         )}

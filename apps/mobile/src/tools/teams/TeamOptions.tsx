@@ -2,7 +2,7 @@ import type { SessionRow } from '@chalkline/api';
 import { findExcludedPairs } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { Sheet, useCloseSheet, useSheets } from '@/components/sheets';
-import { Avatar, Button, ListCard, ListRow, Toggle } from '@/components/ui';
+import { Avatar, Button, ListCard, ListRow, ToggleRow } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { useChildRows } from '@/hooks/useRows';
 import { ExcludedPairsSheet } from './ExcludedPairsSheet';
@@ -23,16 +23,11 @@ export function TeamOptions({
   const pairCount = findExcludedPairs(useChildRows('student', session.classId)).length;
   return (
     <ListCard>
-      <ListRow
+      <ToggleRow
         leading={<Avatar icon="human-male-female" tone="team" />}
         title={t('teams.balanceSexes')}
-        trailing={
-          <Toggle
-            label={t('teams.balanceSexes')}
-            value={balanceSexes}
-            onChange={onBalanceSexesChange}
-          />
-        }
+        value={balanceSexes}
+        onChange={onBalanceSexesChange}
       />
       <ListRow
         leading={<Avatar icon="arrow-split-vertical" tone="team" />}

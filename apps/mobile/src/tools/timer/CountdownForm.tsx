@@ -2,7 +2,7 @@ import { COUNTDOWN_LIMITS, getCountdownDurationS, isValidCountdown } from '@chal
 import type { ReactElement } from 'react';
 import { SoundCheckRow } from '@/components/clock';
 import { KeypadStepper } from '@/components/keypad';
-import { Avatar, Banner, ListCard, ListRow, Toggle } from '@/components/ui';
+import { Avatar, Banner, ListCard, ListRow, ToggleRow } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { PresetList } from './PresetList';
 import type { TimerSettings } from './timerSettings';
@@ -56,17 +56,12 @@ export function CountdownForm({ settings, onChange }: CountdownFormProps): React
       />
       <ListCard>
         <SoundCheckRow kinds={['work', 'rest', 'end']} />
-        <ListRow
+        <ToggleRow
           leading={<Avatar icon="music" tone="accent" />}
           title={t('timer.overMusic')}
           subtitle={t(settings.mixesWithMusic ? 'timer.overMusicOn' : 'timer.overMusicOff')}
-          trailing={
-            <Toggle
-              label={t('timer.overMusic')}
-              value={settings.mixesWithMusic ?? false}
-              onChange={(mixesWithMusic) => onChange({ ...settings, mixesWithMusic })}
-            />
-          }
+          value={settings.mixesWithMusic ?? false}
+          onChange={(mixesWithMusic) => onChange({ ...settings, mixesWithMusic })}
         />
       </ListCard>
     </>
