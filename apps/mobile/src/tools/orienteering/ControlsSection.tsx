@@ -82,7 +82,7 @@ export function ControlsSection({ setup, onChange }: SetupSectionProps): ReactEl
             <ControlCodesSheet
               editedCode={control.code}
               otherCodes={others.map(({ code }) => code)}
-              onSave={([code = control.code]) => saveAt(index, { code })}
+              onSave={([code]) => saveAt(index, { code: code ?? control.code })}
             />,
           ),
       },

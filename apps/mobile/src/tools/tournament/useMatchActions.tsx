@@ -73,11 +73,12 @@ export function useMatchActions({ getState, update }: TournamentWriter): MatchAc
     start: startMatch,
     changeScore(match, side, change) {
       const latest = getLatest(match);
-      const score = (latest[`${side}Score`] ?? 0) + change;
+      const scoreKey = `${side}Score` as const;
+      const score = (latest[scoreKey] ?? 0) + change;
       if (score < 0 || score > MAX_MATCH_SCORE) return;
       const { name } = getMatchTeams(getState(), match, locale)[side];
       saveMatch(
-        { ...latest, [`${side}Score`]: score },
+        { ...latest, [scoreKey]: score },
         t('tournament.undoPoint', { change: locale.formatSigned(change), name }),
       );
     },
