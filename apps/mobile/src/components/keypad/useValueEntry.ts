@@ -1,6 +1,7 @@
 import { applyKeypadKey, parseKeypadInput, type KeypadMode } from '@chalkline/domain';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 /** Receives null when the value was erased. Returning false keeps the row active. */
 export type CommitValue = (id: string, value: number | null) => boolean | Promise<boolean>;
@@ -25,7 +26,7 @@ export function useValueEntry(
   const [draft, setDraft] = useState<string | null>(null);
   const [isInvalid, setIsInvalid] = useState(false);
 
-  const commitDraft = async (): Promise<boolean> => {
+  const commitDraft = useStableCallback(async (): Promise<boolean> => {
     if (activeId === null || draft === null) return true;
     const value = parseKeypadInput(draft);
     if (value === null && draft !== '') {
@@ -34,21 +35,17 @@ export function useValueEntry(
     }
     setDraft(null);
     return onCommit(activeId, value);
-  };
-  const latestCommitDraft = useRef(commitDraft);
-  useLayoutEffect(() => {
-    latestCommitDraft.current = commitDraft;
   });
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
-      if (status === 'background') void latestCommitDraft.current();
+      if (status === 'background') void commitDraft();
     });
     return () => {
       subscription.remove();
-      void latestCommitDraft.current();
+      void commitDraft();
     };
-  }, []);
+  }, [commitDraft]);
 
   return {
     activeId,
@@ -59,7 +56,7 @@ export function useValueEntry(
       setDraft((current) => applyKeypadKey(current ?? '', key, mode));
     },
     selectRow: async (id) => {
-      if (await latestCommitDraft.current()) setActiveId(id);
+      if (await commitDraft()) setActiveId(id);
     },
   };
 }

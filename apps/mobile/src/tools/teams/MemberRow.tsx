@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import {
   GestureDetector,
@@ -12,7 +12,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import type { RosterEntry } from '@/hooks/useRoster';
 import { createThemedStyles, radius, sizes, spacing } from '@/theme';
-import type { MemberDrag, Point } from './useMemberDrag';
+import type { DragControls, MemberDrag, Point } from './useMemberDrag';
 
 // A vertical swipe on a name scrolls the screen. A drag starts from the handle in any direction,
 // and from the name after a sideways move or a long press.
@@ -27,7 +27,7 @@ const PREVIEW_WIDTH = 160;
 function buildDragConfig(
   activation: PanGestureConfig,
   entry: RosterEntry,
-  { pointer, start, hover, drop }: MemberDrag,
+  { pointer, start, hover, drop }: DragControls,
 ): PanGestureConfig {
   const startDrag = (): void => start(entry);
   const endDrag = (point: Point | null): void => drop(entry, point);
@@ -54,18 +54,24 @@ function buildDragConfig(
 interface MemberRowProps {
   entry: RosterEntry;
   isSelected: boolean;
-  drag: MemberDrag;
-  onPress: () => void;
+  isDragged: boolean;
+  dragControls: DragControls;
+  onPress: (entry: RosterEntry) => void;
 }
 
-export function MemberRow({ entry, isSelected, drag, onPress }: MemberRowProps): ReactElement {
+export const MemberRow = memo(function MemberRow({
+  entry,
+  isSelected,
+  isDragged,
+  dragControls,
+  onPress,
+}: MemberRowProps) {
   const styles = useStyles();
-  const handleGesture = usePanGesture(buildDragConfig(HANDLE_ACTIVATION, entry, drag));
+  const handleGesture = usePanGesture(buildDragConfig(HANDLE_ACTIVATION, entry, dragControls));
   const nameGesture = useCompetingGestures(
-    usePanGesture(buildDragConfig(SIDEWAYS_ACTIVATION, entry, drag)),
-    usePanGesture(buildDragConfig(LONG_PRESS_ACTIVATION, entry, drag)),
+    usePanGesture(buildDragConfig(SIDEWAYS_ACTIVATION, entry, dragControls)),
+    usePanGesture(buildDragConfig(LONG_PRESS_ACTIVATION, entry, dragControls)),
   );
-  const isDragged = drag.draggedEntry?.student.id === entry.student.id;
   return (
     <View style={[styles.row, isSelected && styles.selected, isDragged && styles.dragged]}>
       <GestureDetector gesture={nameGesture} touchAction="pan-y">
@@ -73,7 +79,7 @@ export function MemberRow({ entry, isSelected, drag, onPress }: MemberRowProps):
           <Touchable
             role="checkbox"
             aria-checked={isSelected}
-            onPress={onPress}
+            onPress={() => onPress(entry)}
             style={styles.name}
           >
             <Text variant="strong" numberOfLines={2} style={styles.nameText}>
@@ -89,7 +95,7 @@ export function MemberRow({ entry, isSelected, drag, onPress }: MemberRowProps):
       </GestureDetector>
     </View>
   );
-}
+});
 
 /** An excused or absent student who remains a member for the sessions to come. */
 export function UnavailableMemberRow({ entry }: { entry: RosterEntry }): ReactElement {
@@ -112,7 +118,8 @@ export function UnavailableMemberRow({ entry }: { entry: RosterEntry }): ReactEl
 /** The dragged name, drawn just above the finger so that it stays readable. */
 export function DragPreview({ name, drag }: { name: string; drag: MemberDrag }): ReactElement {
   const styles = useStyles();
-  const { pointer, containerOrigin } = drag;
+  const { containerOrigin } = drag;
+  const { pointer } = drag.controls;
   const position = useAnimatedStyle(() => ({
     transform: [
       { translateX: pointer.get().x - containerOrigin.get().x },

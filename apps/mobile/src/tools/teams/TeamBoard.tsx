@@ -7,6 +7,7 @@ import { Field, IconButton, Text } from '@/components/ui';
 import { UndoDoneFooter } from '@/components/UndoDoneFooter';
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import {
   getMembers,
   getUnassignedStudents,
@@ -52,11 +53,12 @@ export function TeamBoard({ context, settings }: TeamBoardProps): ReactElement {
     (entry) => entry.status !== 'present',
   );
 
-  const pressMember = (entry: RosterEntry, team: TeamRow): void => {
-    const isSwap = selectedEntry && destinations.includes(team);
+  const pressMember = useStableCallback((entry: RosterEntry): void => {
+    const isSwap =
+      selectedEntry && destinations.some((team) => team.studentIds.includes(entry.student.id));
     if (isSwap) actions.swap(selectedEntry, entry);
     setSelectedId(isSwap || entry === selectedEntry ? null : entry.student.id);
-  };
+  });
 
   const openEditor = (team: TeamRow): void =>
     sheets.open(
@@ -92,8 +94,9 @@ export function TeamBoard({ context, settings }: TeamBoardProps): ReactElement {
             key={entry.student.id}
             entry={entry}
             isSelected={entry === selectedEntry}
-            drag={drag}
-            onPress={() => pressMember(entry, team)}
+            isDragged={entry.student.id === drag.draggedEntry?.student.id}
+            dragControls={drag.controls}
+            onPress={pressMember}
           />
         ))}
         {members

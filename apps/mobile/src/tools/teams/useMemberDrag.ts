@@ -10,6 +10,7 @@ import type { View } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { RosterEntry } from '@/hooks/useRoster';
 import { useServices } from '@/hooks/useRuntime';
+import { useStableCallback } from '@/hooks/useStableCallback';
 
 type ViewInstance = ComponentRef<typeof View>;
 
@@ -29,18 +30,24 @@ interface DropTarget {
 
 type Frame = Point & { width: number; height: number };
 
-export interface MemberDrag {
-  draggedEntry: RosterEntry | null;
-  hoveredTeamId: string | null;
+/** What the gestures of a row drive. */
+export interface DragControls {
   /** Written by the gestures on the UI thread. */
   pointer: SharedValue<Point>;
-  /** The window position of the container, in which the preview is drawn. */
-  containerOrigin: SharedValue<Point>;
-  registerTarget: (teamId: string, layer: Layer) => RefCallback<ViewInstance>;
   start: (entry: RosterEntry) => void;
   hover: (point: Point) => void;
   /** `point` is null when the gesture was cancelled. */
   drop: (entry: RosterEntry, point: Point | null) => void;
+}
+
+export interface MemberDrag {
+  draggedEntry: RosterEntry | null;
+  hoveredTeamId: string | null;
+  /** The window position of the container, in which the preview is drawn. */
+  containerOrigin: SharedValue<Point>;
+  registerTarget: (teamId: string, layer: Layer) => RefCallback<ViewInstance>;
+  /** Its identity is stable, because a new one reconfigures three gestures in every row. */
+  controls: DragControls;
 }
 
 function containsPoint(frame: Frame, { x, y }: Point): boolean {
@@ -81,26 +88,27 @@ export function useMemberDrag(
     return hits.find((hit) => hit.layer === layer)?.teamId ?? null;
   };
 
+  const start = useStableCallback((entry: RosterEntry) => {
+    triggerHaptic();
+    setDraggedEntry(entry);
+  });
+  const hover = useStableCallback((point: Point) => setHoveredTeamId(findTeamId(point)));
+  const drop = useStableCallback((entry: RosterEntry, point: Point | null) => {
+    const teamId = point && findTeamId(point);
+    setDraggedEntry(null);
+    setHoveredTeamId(null);
+    if (teamId) onDrop(entry, teamId);
+  });
+
   return {
     draggedEntry,
     hoveredTeamId,
-    pointer,
     containerOrigin,
     registerTarget: (teamId, layer) => (view) => {
       if (!view) return;
       targetByView.current.set(view, { teamId, layer });
       return () => void targetByView.current.delete(view);
     },
-    start(entry) {
-      triggerHaptic();
-      setDraggedEntry(entry);
-    },
-    hover: (point) => setHoveredTeamId(findTeamId(point)),
-    drop(entry, point) {
-      const teamId = point && findTeamId(point);
-      setDraggedEntry(null);
-      setHoveredTeamId(null);
-      if (teamId) onDrop(entry, teamId);
-    },
+    controls: { pointer, start, hover, drop },
   };
 }
