@@ -24,7 +24,10 @@ export function buildResultChanges(
   return pools.flatMap((pool, poolIndex) => {
     const poolTeams = teams.filter((team) => pool.teamIds.includes(team.id));
     if (!getPoolMatches(tournament, pool).some((match) => match.status === 'done'))
-      return poolTeams.flatMap((team) => team.studentIds).flatMap(writer.buildResultDeletion);
+      return poolTeams
+        .flatMap((team) => team.studentIds)
+        .filter((studentId) => resultByStudentId.has(studentId))
+        .flatMap(writer.buildResultDeletion);
 
     const standings = getPoolStandings(tournament, pool);
     return poolTeams.flatMap((team) => {
