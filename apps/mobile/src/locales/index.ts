@@ -4,6 +4,7 @@ import { formatDuration, parseDate } from '@chalkline/domain';
 import { createInstance, type TFunction } from 'i18next';
 import * as en from './en';
 import * as fr from './fr';
+import { memoize } from './memoize';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -57,18 +58,12 @@ const i18n = createInstance({
 });
 void i18n.init();
 
-/** Caches Intl formatters, whose construction crosses into native code on Hermes. */
-function memoize<Key, Value>(create: (key: Key) => Value): (key: Key) => Value {
-  const cache = new Map<Key, Value>();
-  return (key) => {
-    const value = cache.get(key) ?? create(key);
-    cache.set(key, value);
-    return value;
-  };
-}
-
+/**
+ * Texts and formatters are cached. A long list or report repeats a few texts thousands of times,
+ * i18next is slow in an interpreter, and Intl crosses into native code on Hermes.
+ */
 export function createLocale(language: Language, languageTag: string): Locale {
-  const t = i18n.getFixedT(language);
+  const t = memoize(i18n.getFixedT(language));
   const getNumberFormat = memoize(
     (fractionDigits: number | undefined) =>
       new Intl.NumberFormat(languageTag, {
@@ -96,7 +91,9 @@ export function createLocale(language: Language, languageTag: string): Locale {
     },
     formatDuration: (durationS, fractionDigits) =>
       formatDuration(durationS, { fractionDigits }).replace('.', decimalSeparator),
-    formatDate: (isoText, format) => getDateFormat(format).format(parseDate(isoText)),
-    formatRank: memoize((rank: number) => t('common.rank', { count: rank, ordinal: true })),
+    formatDate: memoize<Locale['formatDate']>((isoText, format) =>
+      getDateFormat(format).format(parseDate(isoText)),
+    ),
+    formatRank: (rank) => t('common.rank', { count: rank, ordinal: true }),
   };
 }

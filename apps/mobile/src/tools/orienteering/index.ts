@@ -9,6 +9,7 @@ import {
   type Beep,
   type SoundSchedule,
 } from '@chalkline/domain';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { InstanceOf, ResultDefinition, ToolDefinition } from '../types';
 import type { OrienteeringSettings } from './eventSetup';
 import { formatOutcome, formatScore } from './orienteeringFormat';
@@ -29,6 +30,11 @@ function buildSoundSchedule(
   return alarms.length > 0 ? { beeps: [...START_SIGNAL.beeps, ...alarms] } : START_SIGNAL;
 }
 
+// Memoized, because printing a class's folders asks for the same ranking once for each student.
+const rankInstanceResults = weakMapMemoize((results: readonly ResultRow[]) =>
+  rankOrienteering(pickParticipantResults(results)),
+);
+
 const orienteeringResult: ResultDefinition<OrienteeringResult> = {
   tool: 'orienteering',
   icon: 'compass-outline',
@@ -37,7 +43,7 @@ const orienteeringResult: ResultDefinition<OrienteeringResult> = {
   describe(result, locale, instanceResults) {
     const { t } = locale;
     const { payload } = result;
-    const ranking = rankOrienteering(pickParticipantResults(instanceResults));
+    const ranking = rankInstanceResults(instanceResults);
     const rank = ranking.find(
       ({ item }) => getParticipantId(item) === getParticipantId(result),
     )?.rank;
