@@ -1,3 +1,5 @@
+// readRosterFile is exported as @chalkline/domain/rosterFile, so that a launch
+// does not evaluate the XLSX reader.
 export { RosterError } from './errors';
 export { extractRoster, parseRoster } from './extractRoster';
 export * from './importPlan';
@@ -5,7 +7,6 @@ export { assertRosterSize, MAX_FIRST_NAME_LENGTH, MAX_ROSTER_BYTES } from './lim
 export { assignRosterColumn, detectRosterMapping, swapRosterNames } from './mapping';
 export { findNamesakeIndexes, findNewStudents, matchEarlierStudents } from './matching';
 export { listNameReadings } from './names';
-export { readRosterFile } from './readFile';
 export { readRosterText } from './readText';
 export * from './sheets';
 export type * from './types';

@@ -2,11 +2,11 @@ import {
   assertRosterSize,
   detectRosterSheets,
   MAX_ROSTER_BYTES,
-  readRosterFile,
   readRosterText,
   RosterError,
   type RosterGrid,
 } from '@chalkline/domain';
+import { readRosterFile } from '@chalkline/domain/rosterFile';
 import { useState, type ReactElement } from 'react';
 import { useSheets } from '@/components/sheets';
 import {

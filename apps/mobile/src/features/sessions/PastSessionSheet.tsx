@@ -1,5 +1,5 @@
 import { addCalendarDays, parseDate, toTimestamp } from '@chalkline/domain';
-import { setHours } from 'date-fns';
+import { setHours } from 'date-fns/setHours';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { DateField } from '@/components/DateField';

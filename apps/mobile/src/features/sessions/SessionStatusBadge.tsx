@@ -1,6 +1,6 @@
 import type { SessionRow } from '@chalkline/api';
 import { isSessionOpen } from '@chalkline/domain';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui';
 import { useClockValue, useToday } from '@/hooks/useClockValue';
