@@ -11,6 +11,14 @@ const TRANSFORMED_PACKAGES = [
   'ensure-string',
 ];
 
+/** Applies React Compiler to the app's source, as the bundle does. */
+function createSourceTransform(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = transform['\\.[jt]sx?$'];
+  const caller = { ...options.caller, supportsReactCompiler: true };
+  return { '/apps/mobile/src/.+\\.tsx?$': [transformer, { ...options, caller }] };
+}
+
 const createProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -19,6 +27,7 @@ const createProject = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+  transform: createSourceTransform(platform),
   transformIgnorePatterns: [
     `/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
     '/node_modules/@react-native/babel-preset/',
