@@ -1,6 +1,6 @@
 import { strToU8, zipSync } from 'fflate';
 import { describe, expect, it } from 'vitest';
-import { readRosterFile } from '.';
+import { readRosterFile } from './readFile';
 
 const TEXT = 'Nom;Prénom\nRoche;Maëlle';
 const ROWS = [
