@@ -62,6 +62,8 @@ describe('close', () => {
     'pulls everything after a removal stops at write %i',
     async (writeCount) => {
       const { server, account, phone, openTablet, score } = await setUpLesson();
+      // AsyncStorage lists keys in any order; this one puts the cursor after the rows.
+      phone.storage.getAllKeys = async () => [...phone.storage.values.keys()].sort().reverse();
       const storage = failAfterWrites(phone.storage, writeCount);
       const { engine } = await openTestDevice(server.client, account, { storage, isOnline: false });
       await expect(engine.close({ removeData: 'always' })).rejects.toThrow('failed');
