@@ -16,7 +16,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   return (
     <Row gap="xs" style={[styles.badge, getTint(theme, theme.colors[tone])]}>
       {icon && <Icon name={icon} size={15} color={tone} />}
-      <Text variant="small" color={tone} numberOfLines={1}>
+      <Text variant="small" color={tone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </Row>
@@ -24,5 +24,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  badge: { minHeight: 28, paddingHorizontal: 10, borderRadius: radius.pill, borderWidth: 1 },
+  badge: {
+    flexShrink: 1,
+    minHeight: 28,
+    paddingHorizontal: 10,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
 });

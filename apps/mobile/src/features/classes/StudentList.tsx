@@ -39,7 +39,12 @@ export function StudentList({ classRow, roster, today }: StudentListProps): Reac
             <Text variant="overline" color="textSecondary">
               {t('classes.home.nameColumn')}
             </Text>
-            <Text variant="overline" color="textSecondary">
+            <Text
+              variant="overline"
+              color="textSecondary"
+              align="right"
+              style={styles.excusedLabel}
+            >
               {t('attendance.excusedToday')}
             </Text>
           </Row>
@@ -66,4 +71,7 @@ export function StudentList({ classRow, roster, today }: StudentListProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ columnLabels: { paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({
+  columnLabels: { paddingVertical: spacing.sm },
+  excusedLabel: { flexShrink: 1 },
+});

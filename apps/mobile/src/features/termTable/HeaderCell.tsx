@@ -40,7 +40,13 @@ export function HeaderCell({
         onPress={() => onPress()}
         style={[styles.button, isNameColumn && styles.nameButton]}
       >
-        <Text variant="small" color={color} align="center" numberOfLines={2}>
+        <Text
+          variant="small"
+          color={color}
+          align="center"
+          numberOfLines={2}
+          style={isNameColumn && styles.nameTitle}
+        >
           {title}
         </Text>
         <Row gap="xxs">
@@ -77,5 +83,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
     paddingHorizontal: spacing.md,
   },
+  nameTitle: { flexShrink: 1 },
   caption: { flexShrink: 1, fontSize: 11, lineHeight: 15 },
 }));

@@ -102,13 +102,18 @@ export function ParticipantTile({
         <Column gap="xs" align="center" style={styles.line}>
           <Row gap="xs" style={styles.line}>
             <BibIcon team={team} />
-            <Text variant="heading" numberOfLines={1} style={styles.teamName}>
+            <Text variant="heading" numberOfLines={1} style={styles.text}>
               {team.name}
             </Text>
           </Row>
-          <Row gap="xs">
+          <Row gap="xs" style={styles.line}>
             {icon && <Icon name={icon} size={18} color={tone} />}
-            <Text variant="value" color={tone ?? 'textSecondary'} numberOfLines={1}>
+            <Text
+              variant="value"
+              color={tone ?? 'textSecondary'}
+              numberOfLines={1}
+              style={styles.text}
+            >
               {caption}
             </Text>
           </Row>
@@ -118,4 +123,4 @@ export function ParticipantTile({
   );
 }
 
-const styles = StyleSheet.create({ line: { maxWidth: '100%' }, teamName: { flexShrink: 1 } });
+const styles = StyleSheet.create({ line: { maxWidth: '100%' }, text: { flexShrink: 1 } });

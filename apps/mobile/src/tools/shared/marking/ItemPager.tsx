@@ -38,7 +38,7 @@ export function ItemPager({
         style={styles.title}
       >
         <Row gap="none">
-          <Text variant="overline" color="info">
+          <Text variant="overline" color="info" style={styles.overline}>
             {overline}
           </Text>
           <Icon name="menu-down" size={18} color="info" />
@@ -59,5 +59,6 @@ export function ItemPager({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  overline: { flexShrink: 1 },
   title: { flex: 1, minHeight: sizes.target, alignItems: 'center', justifyContent: 'center' },
 });
