@@ -36,13 +36,14 @@ export function DateField(props: DateFieldProps): ReactElement {
         style={styles.box}
       >
         <Icon name="calendar-blank-outline" size={20} color="textSecondary" />
-        <Text>{dateText}</Text>
+        <Text style={styles.date}>{dateText}</Text>
       </Touchable>
     </Field>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  date: { flexShrink: 1 },
   box: {
     minHeight: sizes.button,
     flexDirection: 'row',

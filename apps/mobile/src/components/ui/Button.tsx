@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getTint, radius, sizes, spacing, useTheme, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { LARGE_FONT_SCALE, MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link';
+
+const MAX_FILL_FONT_SCALE = 1.3;
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   primary: 'onAccentFill',
@@ -51,6 +53,9 @@ export function Button({
   };
   const shownVariant = disabled && variant === 'primary' ? 'secondary' : variant;
   const labelColor = LABEL_COLORS[shownVariant];
+  const { fontScale } = useWindowDimensions();
+  // Large text needs the icon's space in a button that shares its row.
+  const showsIcon = !isLoading && !(fill && fontScale > LARGE_FONT_SCALE);
   return (
     <Touchable
       aria-label={accessibilityLabel ?? (detail ? `${label} ${detail}` : label)}
@@ -67,12 +72,13 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[labelColor]} />}
-      {icon && !isLoading && <Icon name={icon} size={20} color={labelColor} />}
+      {icon && showsIcon && <Icon name={icon} size={20} color={labelColor} />}
       <View style={styles.label}>
         <Text
           variant="strong"
           color={labelColor}
           align={detail ? undefined : 'center'}
+          maxFontSizeMultiplier={fill ? MAX_FILL_FONT_SCALE : MAX_FONT_SCALE}
           numberOfLines={detail ? 1 : 2}
           style={!isCompact && variant !== 'link' && styles.largeLabel}
         >

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radius, sizes, spacing } from '@/theme';
-import { Text } from './Text';
+import { LARGE_FONT_SCALE, MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 export interface SegmentedControlProps<Value> {
@@ -20,6 +20,7 @@ export function SegmentedControl<Value extends string | number | null>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const maxFontScale = options.length > 2 ? LARGE_FONT_SCALE : MAX_FONT_SCALE;
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map((option) => {
@@ -33,11 +34,22 @@ export function SegmentedControl<Value extends string | number | null>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            <Text variant="strong" color={color} align="center" style={styles.label}>
+            <Text
+              variant="strong"
+              color={color}
+              align="center"
+              maxFontSizeMultiplier={maxFontScale}
+              style={styles.label}
+            >
               {option.label}
             </Text>
             {option.description ? (
-              <Text variant="caption" color={color} align="center">
+              <Text
+                variant="caption"
+                color={color}
+                align="center"
+                maxFontSizeMultiplier={maxFontScale}
+              >
                 {option.description}
               </Text>
             ) : null}
