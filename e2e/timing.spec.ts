@@ -92,6 +92,21 @@ test('acceptance check 10: countdown timer', async ({ openDevice }) => {
   expect(onsetsS).toEqual([-3, -2, -1, 0, 30, 45, 75, 90]);
 });
 
+test('laps counted on two devices for different students are all kept', async ({ openDevice }) => {
+  const account = await createClassAccount();
+  const phone = await openDevice(account);
+  await startSpeedTest(phone, /^Cooper/);
+  const tablet = await openDevice(account);
+  await tablet.tap(/^Back to Speed test/);
+  const devices = [phone, tablet];
+  for (const device of devices) await device.setOffline(true);
+  await phone.tap('Adam B.');
+  await tablet.tap('Alice R.');
+  for (const device of devices) await device.setOffline(false);
+
+  for (const device of devices) await expect(device.getControl(/, 1 lap$/)).toHaveCount(2);
+});
+
 test('a session’s timer and a preset reach a second device', async ({ openDevice }) => {
   const account = await createClassAccount({ studentCount: 3 });
   const device = await openDevice(account);

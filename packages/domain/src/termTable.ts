@@ -87,7 +87,7 @@ export function groupTermResults(
     for (const result of getSessionResults(session.id)) {
       const { tool, toolInstanceId = null } = result;
       if (tool === 'summary') continue;
-      const key = toolInstanceId ?? `${session.id}/${tool}`;
+      const key = `${toolInstanceId ?? session.id}/${tool}`;
       const group = groupByKey.get(key) ?? {
         key,
         session,

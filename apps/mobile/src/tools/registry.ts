@@ -6,7 +6,7 @@ import { lapsTool } from './laps';
 import { observationTool } from './observation';
 import { orienteeringTool } from './orienteering';
 import { scoresTool } from './scores';
-import { speedTestTool } from './speedTest';
+import { lapTallyResult, speedTestTool } from './speedTest';
 import { summaryResult } from './summary';
 import { swimmingTool } from './swimming';
 import { teamsTool } from './teams';
@@ -32,6 +32,7 @@ export const TOOLS: readonly ToolDefinition[] = [
 
 export const RESULT_DEFINITIONS: readonly ResultDefinition[] = [
   ...TOOLS.flatMap((tool) => tool.result ?? []),
+  lapTallyResult,
   summaryResult,
 ];
 

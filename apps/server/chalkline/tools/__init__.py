@@ -26,6 +26,7 @@ ResultRow = TypeAliasType(
     Annotated[
         scores.ScoreResultRow
         | speed_test.MasResultRow
+        | speed_test.LapTallyResultRow
         | laps.LapResultRow
         | orienteering.OrienteeringResultRow
         | observation.ObservationResultRow

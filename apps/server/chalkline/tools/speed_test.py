@@ -14,28 +14,33 @@ class MasPayload(WireModel):
     vo2max: Quantity = Field(alias="vo2max")
 
 
-class LapTally(WireModel):
-    student_id: Uuid
+class LapTallyPayload(WireModel):
+    """The laps counted in a timed run. The student's MAS Result has the same id and replaces it."""
+
+    lap_distance_m: Quantity
     lap_count: Count
 
 
 class SpeedTestSettings(WireModel):
     """A null `studentIds` means every present student.
 
-    `unratedStudentIds` stopped with no MAS, and `lapTallies` precede a distance, so neither has
-    a Result.
+    `unratedStudentIds` stopped with no MAS, so they have no Result.
     """
 
     protocol: Literal["prog1", "prog2", "run12", "run6"]
     student_ids: list[Uuid] | None = None
     lap_distance_m: Quantity | None = None
-    lap_tallies: list[LapTally] | None = None
     unrated_student_ids: list[Uuid] | None = None
 
 
 class MasResultRow(BaseResultRow):
     tool: Literal["mas"]
     payload: MasPayload
+
+
+class LapTallyResultRow(BaseResultRow):
+    tool: Literal["lapTally"]
+    payload: LapTallyPayload
 
 
 class SpeedTestInstanceRow(BaseToolInstanceRow):

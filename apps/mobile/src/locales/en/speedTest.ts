@@ -52,6 +52,8 @@ export const speedTest = {
   discardResults_other: 'Its {{count}} results are deleted from the students’ folders.',
   timeLeft: 'Time left',
   lapHint: 'Tap to count a {{distance}} lap · hold to remove one',
+  countedLaps: 'Counted laps',
+  countedLapsHint: '{{distance}} a lap, distance still to enter',
   stopEarlyTitle: 'Stop before the end?',
   stopEarlyMessage:
     'MAS is calculated over the full {{minutes}} minutes, so a shorter run gives too low a value.',

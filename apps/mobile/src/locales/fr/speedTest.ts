@@ -54,6 +54,8 @@ export const speedTest: typeof en.speedTest = {
   discardResults_other: '{{count}} résultats sont effacés des dossiers des élèves.',
   timeLeft: 'Temps restant',
   lapHint: 'Appui : +1 tour de {{distance}} · appui long : −1',
+  countedLaps: 'Tours comptés',
+  countedLapsHint: '{{distance}} par tour, distance à saisir',
   stopEarlyTitle: 'Arrêter avant la fin ?',
   stopEarlyMessage:
     'La VMA est calculée sur {{minutes}} minutes : une course plus courte la sous-estime.',

@@ -10,12 +10,7 @@ import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
 import { formatDistance, ToolScreen, useInstanceResults } from '../shared';
 import { formatTestOverline } from './masFormat';
 import type { RunProps } from './RunScreen';
-import {
-  filterListedStudents,
-  getLapCount,
-  getLapDistanceM,
-  setLapCount,
-} from './speedTestSettings';
+import { filterListedStudents, getLapDistanceM } from './speedTestSettings';
 import { useDistanceCheck } from './useDistanceCheck';
 import { useSpeedTestWriter } from './useSpeedTestWriter';
 
@@ -40,16 +35,17 @@ export function DistanceEntry({
   const writer = useSpeedTestWriter(context);
   const checkDistance = useDistanceCheck();
   const resultByStudentId = useInstanceResults(context.instanceId, 'mas');
+  const tallyByStudentId = useInstanceResults(context.instanceId, 'lapTally');
   const [field, setField] = useState<(typeof FIELDS)[number]>(
-    settings.lapTallies?.some(({ lapCount }) => lapCount > 0) ? 'remainder' : 'total',
+    tallyByStudentId.size > 0 ? 'remainder' : 'total',
   );
   const lapDistanceM = getLapDistanceM(settings);
   const students = filterListedStudents(context.roster, settings);
 
-  /** A stored distance takes precedence over the laps that were counted. */
   const getValues = (studentId: string) => {
     const total = resultByStudentId.get(studentId)?.payload.distanceM ?? null;
-    if (total === null) return { total, laps: getLapCount(settings, studentId), remainder: null };
+    const countedLaps = tallyByStudentId.get(studentId)?.payload.lapCount ?? 0;
+    if (total === null) return { total, laps: countedLaps, remainder: null };
     return { total, laps: Math.floor(total / lapDistanceM), remainder: total % lapDistanceM };
   };
 
@@ -61,14 +57,12 @@ export function DistanceEntry({
     const name = students.find(({ student }) => student.id === studentId)?.name ?? '';
     if (value === values[field]) return true;
     if (field === 'laps' && values.total === null) {
-      const changes = writer.buildSettingsChanges((current) =>
-        setLapCount(current, studentId, value ?? 0),
-      );
-      writer.record(name, changes);
+      writer.record(name, writer.buildTallyChanges(studentId, value ?? 0));
       return true;
     }
     if (value === null) {
-      writer.record(name, writer.buildResultDeletion(studentId));
+      const keptLapCount = field === 'remainder' ? values.laps : 0;
+      writer.record(name, writer.buildTallyChanges(studentId, keptLapCount));
       return true;
     }
     const distanceM = {

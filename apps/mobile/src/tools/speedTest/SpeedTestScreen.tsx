@@ -23,8 +23,8 @@ export function SpeedTestScreen({ context }: { context: SpeedTestContext }): Rea
     protocol: lastSettings?.protocol ?? 'prog2',
     lapDistanceM: lastSettings?.lapDistanceM ?? null,
   });
-  const [isEditingDistances, setIsEditingDistances] = useState(
-    () => selectInstanceResults(store.getState(), instanceId).length === 0,
+  const [isEditingDistances, setIsEditingDistances] = useState(() =>
+    selectInstanceResults(store.getState(), instanceId).every(({ tool }) => tool !== 'mas'),
   );
   const isTimeUp = useHasElapsed(
     timerState,

@@ -11,14 +11,9 @@ import { useLocale } from '@/hooks/useLocale';
 import type { RosterEntry } from '@/hooks/useRoster';
 import { useServices } from '@/hooks/useRuntime';
 import { spacing } from '@/theme';
-import { formatDistance } from '../shared';
+import { formatDistance, useStudentResult } from '../shared';
 import { RunScreen, type RunProps } from './RunScreen';
-import {
-  filterListedStudents,
-  getLapCount,
-  getLapDistanceM,
-  setLapCount,
-} from './speedTestSettings';
+import { filterListedStudents, getLapDistanceM, type SpeedTestContext } from './speedTestSettings';
 import { useSpeedTestWriter } from './useSpeedTestWriter';
 
 const DOUBLE_TAP_INTERVAL_MS = 1_500;
@@ -27,27 +22,9 @@ export function TimedRun(props: RunProps<TimedProtocol>): ReactElement {
   const { context, clock, timerState, settings, protocol } = props;
   const locale = useLocale();
   const { t } = locale;
-  const { getNow } = useServices();
   const sheets = useSheets();
   const writer = useSpeedTestWriter(context);
-  const lastLapMsByStudentId = useRef(new Map<string, number>());
   const durationS = TIMED_RUN_DURATIONS_S[protocol];
-
-  const addLaps = ({ student, name }: RosterEntry, addedCount: number): void =>
-    writer.record(
-      name,
-      writer.buildSettingsChanges((current) =>
-        setLapCount(current, student.id, getLapCount(current, student.id) + addedCount),
-      ),
-    );
-
-  const countLap = (entry: RosterEntry): void => {
-    const nowMs = getNow();
-    const lastLapMs = lastLapMsByStudentId.current.get(entry.student.id) ?? 0;
-    if (nowMs - lastLapMs < DOUBLE_TAP_INTERVAL_MS) return;
-    lastLapMsByStudentId.current.set(entry.student.id, nowMs);
-    addLaps(entry, 1);
-  };
 
   const askToFinish = (): void =>
     sheets.openMenu({
@@ -88,20 +65,44 @@ export function TimedRun(props: RunProps<TimedProtocol>): ReactElement {
           </Text>
         </Card>
       }
-      tiles={filterListedStudents(context.roster, settings).map((entry) => {
-        const count = getLapCount(settings, entry.student.id);
-        return (
-          <StudentTile
-            key={entry.student.id}
-            name={entry.name}
-            status={entry.status}
-            caption={count > 0 ? t('tools.lapCount', { count }) : undefined}
-            onPress={() => countLap(entry)}
-            onLongPress={() => count > 0 && addLaps(entry, -1)}
-          />
-        );
-      })}
+      tiles={filterListedStudents(context.roster, settings).map((entry) => (
+        <LapTallyTile key={entry.student.id} context={context} entry={entry} />
+      ))}
       onFinish={askToFinish}
+    />
+  );
+}
+
+interface LapTallyTileProps {
+  context: SpeedTestContext;
+  entry: RosterEntry;
+}
+
+function LapTallyTile({ context, entry }: LapTallyTileProps): ReactElement {
+  const { student, name, status } = entry;
+  const { t } = useLocale();
+  const { getNow } = useServices();
+  const writer = useSpeedTestWriter(context);
+  const lastLapMs = useRef(0);
+  const count = useStudentResult(context.instanceId, student.id, 'lapTally')?.payload.lapCount ?? 0;
+
+  const recordCount = (lapCount: number): void =>
+    writer.record(name, writer.buildTallyChanges(student.id, lapCount));
+
+  const countLap = (): void => {
+    const nowMs = getNow();
+    if (nowMs - lastLapMs.current < DOUBLE_TAP_INTERVAL_MS) return;
+    lastLapMs.current = nowMs;
+    recordCount(count + 1);
+  };
+
+  return (
+    <StudentTile
+      name={name}
+      status={status}
+      caption={count > 0 ? t('tools.lapCount', { count }) : undefined}
+      onPress={countLap}
+      onLongPress={() => count > 0 && recordCount(count - 1)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { buildBeepSchedule, isProgressive, type ResultOf } from '@chalkline/domain';
-import { formatSpeed } from '../shared';
+import { formatDistance, formatSpeed } from '../shared';
 import type { ResultDefinition, ToolDefinition } from '../types';
 import { MasEditorSheet } from './MasEditorSheet';
 import { formatMasDetail } from './masFormat';
@@ -19,6 +19,22 @@ const masResult: ResultDefinition<ResultOf<'mas'>> = {
   }),
   getNumericValue: (result) => result.payload.masKmh,
   EditorSheet: MasEditorSheet,
+};
+
+/** Stands in the folder until the timed run's distance is entered. */
+export const lapTallyResult: ResultDefinition<ResultOf<'lapTally'>> = {
+  tool: 'lapTally',
+  icon: 'run-fast',
+  tone: 'accent',
+  getName: ({ t }) => t('speedTest.countedLaps'),
+  describe: ({ payload }, locale) => ({
+    title: locale.t('speedTest.countedLaps'),
+    detail: locale.t('speedTest.countedLapsHint', {
+      distance: formatDistance(payload.lapDistanceM, locale),
+    }),
+    value: locale.t('tools.lapCount', { count: payload.lapCount }),
+  }),
+  getNumericValue: (result) => result.payload.lapCount,
 };
 
 export const speedTestTool: ToolDefinition<SpeedTestInstance> = {

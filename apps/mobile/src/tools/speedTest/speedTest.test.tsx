@@ -147,6 +147,21 @@ describe('a timed run', () => {
     expect(getPayloads()).toMatchObject([{ distanceM: 1000, masKmh: 10 }]);
   });
 
+  test('clearing the extra metres keeps the counted laps', async () => {
+    const { getPayloads } = await startTest(/^Half-Cooper/);
+    for (let lap = 0; lap < 6; lap++) {
+      await skipTime(55);
+      await pressButton(/^Adam B\./);
+    }
+    await skipTime(30);
+    await typeOnKeypad('5');
+    await pressButton(/^Next/);
+    await pressButton(/^Adam B\./);
+    await pressButton('Delete the last digit');
+    await pressButton(/^Next/);
+    expect(getPayloads()).toEqual([{ lapDistanceM: 200, lapCount: 6 }]);
+  });
+
   test('a double tap counts one lap', async () => {
     await startTest(/^Cooper/);
     await pressButton(/^Adam B\./);

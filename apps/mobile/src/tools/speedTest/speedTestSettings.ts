@@ -23,19 +23,6 @@ export function getLapDistanceM(settings: SpeedTestSettings): number {
   return settings.lapDistanceM || DEFAULT_LAP_DISTANCE_M;
 }
 
-export function getLapCount(settings: SpeedTestSettings, studentId: string): number {
-  return settings.lapTallies?.find((tally) => tally.studentId === studentId)?.lapCount ?? 0;
-}
-
-export function setLapCount(
-  settings: SpeedTestSettings,
-  studentId: string,
-  lapCount: number,
-): SpeedTestSettings {
-  const otherTallies = settings.lapTallies?.filter((tally) => tally.studentId !== studentId) ?? [];
-  return { ...settings, lapTallies: [...otherTallies, { studentId, lapCount }] };
-}
-
 export function isUnrated(settings: SpeedTestSettings, studentId: string): boolean {
   return settings.unratedStudentIds?.includes(studentId) ?? false;
 }

@@ -1,6 +1,7 @@
 import {
   buildProgressivePayload,
   calculateProgressiveMas,
+  filterResults,
   getElapsedMs,
   type ProgressiveProtocol,
 } from '@chalkline/domain';
@@ -12,18 +13,19 @@ import { buildDeletions } from '@/state/deletions';
 import { undoStackCleared } from '@/state/undoSlice';
 import { useToolWriter, type ToolWriter } from '../shared';
 import {
+  getLapDistanceM,
   isUnrated,
   setUnrated,
   type SpeedTestContext,
   type SpeedTestInstance,
-  type SpeedTestSettings,
 } from './speedTestSettings';
 
 /** A MAS in km/h, a stop with no MAS, or no stop. */
 export type StopOutcome = number | 'unrated' | 'running';
 
 interface SpeedTestWriter extends ToolWriter<SpeedTestInstance> {
-  buildSettingsChanges: (update: (settings: SpeedTestSettings) => SpeedTestSettings) => RowChange[];
+  /** Each student's tally is a row of its own, so that two devices can count different students. */
+  buildTallyChanges: (studentId: string, lapCount: number) => RowChange[];
   buildStopChanges: (
     protocol: ProgressiveProtocol,
     studentId: string,
@@ -48,14 +50,14 @@ export function useSpeedTestWriter(context: SpeedTestContext): SpeedTestWriter {
     return row?.tool === 'speedTest' ? row : undefined;
   };
 
-  const buildSettingsChanges: SpeedTestWriter['buildSettingsChanges'] = (update) => {
-    const instance = readInstance();
-    return instance ? [writer.buildInstanceChange({ settings: update(instance.settings) })] : [];
-  };
-
   return {
     ...writer,
-    buildSettingsChanges,
+    buildTallyChanges(studentId, lapCount) {
+      const instance = readInstance();
+      if (!instance) return [];
+      const payload = { lapDistanceM: getLapDistanceM(instance.settings), lapCount };
+      return writer.buildResultUpdate(studentId, 'lapTally', lapCount > 0 ? payload : null);
+    },
     buildStopChanges(protocol, studentId, outcome) {
       const changes =
         typeof outcome === 'number'
@@ -64,10 +66,8 @@ export function useSpeedTestWriter(context: SpeedTestContext): SpeedTestWriter {
       const instance = readInstance();
       const becomesUnrated = outcome === 'unrated';
       if (!instance || isUnrated(instance.settings, studentId) === becomesUnrated) return changes;
-      return [
-        ...changes,
-        ...buildSettingsChanges((settings) => setUnrated(settings, studentId, becomesUnrated)),
-      ];
+      const settings = setUnrated(instance.settings, studentId, becomesUnrated);
+      return [...changes, writer.buildInstanceChange({ settings })];
     },
     getCurrentMas(protocol) {
       const timerState = readInstance()?.timerState;
@@ -76,7 +76,7 @@ export function useSpeedTestWriter(context: SpeedTestContext): SpeedTestWriter {
     },
     async discardTest() {
       const readResults = () => selectInstanceResults(store.getState(), instanceId);
-      const count = readResults().length;
+      const count = filterResults(readResults(), 'mas').length;
       const isConfirmed = await sheets.confirm({
         title: t('speedTest.discardTitle'),
         message: count > 0 ? t('speedTest.discardResults', { count }) : t('speedTest.discardClock'),
