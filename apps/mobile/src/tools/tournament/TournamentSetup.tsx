@@ -34,7 +34,7 @@ import type { TournamentContext, TournamentSettings } from './tournamentState';
 const MODES = ['team', 'individual'] as const;
 const FORMATS = ['roundRobin', 'challenge'] as const;
 const MIN_TEAM_COUNT = 2;
-const DEFAULT_SETTINGS: TournamentSettings = { format: 'roundRobin', mode: 'team', courtCount: 2 };
+const DEFAULT_SETTINGS = { format: 'roundRobin', courtCount: 2 } as const;
 
 export function TournamentSetup({ context }: { context: TournamentContext }): ReactElement {
   const locale = useLocale();
@@ -48,7 +48,9 @@ export function TournamentSetup({ context }: { context: TournamentContext }): Re
   );
   // A null `poolCount` follows the suggestion for today's players.
   const [settings, setSettings] = useState<TournamentSettings>({
-    ...(context.previousInstance?.settings ?? DEFAULT_SETTINGS),
+    ...DEFAULT_SETTINGS,
+    mode: selection.selectedSet ? 'team' : 'individual',
+    ...context.previousInstance?.settings,
     poolCount: null,
   });
   const [excludedIds, setExcludedIds] = useState<readonly string[]>([]);
