@@ -92,6 +92,8 @@ export interface ToolDefinition<Instance extends ToolInstanceRow = ToolInstanceR
     settings: Instance['settings'],
     results: readonly ResultRow[],
   ): SoundSchedule;
+  /** Names the students whose Result would be missing or incomplete if the clock stopped now. */
+  describeUnfinished?(source: ReportSource<Instance>): string | null;
   buildReport?(source: ReportSource<Instance>): ExportableReport;
   /** Adds a button to the session summary, which prints every instance's report as one document. */
   getCombinedReportLabels?(locale: Locale): { button: string; title: string };

@@ -1,10 +1,13 @@
+import type { SessionRow } from '@chalkline/api';
 import { findOpenSession } from '@chalkline/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSheets } from '@/components/sheets';
-import { Banner, Button, IconButton, Screen } from '@/components/ui';
+import { Banner, Button, IconButton, Row, Screen } from '@/components/ui';
 import { RollCallButton } from '@/features/attendance/RollCallButton';
-import { getSessionHref } from '@/features/sessions/sessionHref';
+import { EndSessionButton } from '@/features/sessions/EndSessionButton';
+import { getSessionHref, getSummaryHref } from '@/features/sessions/sessionHref';
+import { SessionStatusBadge } from '@/features/sessions/SessionStatusBadge';
 import { useStartSession } from '@/features/sessions/useStartSession';
 import { NoStudentsState } from '@/features/students/NoStudentsState';
 import { ToolGrid } from '@/features/toolHost/ToolGrid';
@@ -26,6 +29,7 @@ export function ClassHomeScreen(): ReactElement {
   const classRow = useCurrentClass();
   const today = useToday();
   const roster = useRoster(classRow.id, today);
+  const openSession = findOpenSession(useChildRows('session', classRow.id), today);
   const startSession = useStartSession(classRow.id);
   const openTool = useOpenTool();
   const actions = useClassActions(classRow, () => router.dismissTo('/'));
@@ -43,6 +47,25 @@ export function ClassHomeScreen(): ReactElement {
     />
   );
 
+  const lessonButtons = (
+    <>
+      <RollCallButton classId={classRow.id} />
+      {openSession ? (
+        <EndSessionButton
+          sessionId={openSession.id}
+          onEnded={() => router.push(getSummaryHref(openSession))}
+        />
+      ) : (
+        <Button
+          fill
+          icon="play"
+          label={t('sessions.start')}
+          onPress={() => router.push(getSessionHref(startSession()))}
+        />
+      )}
+    </>
+  );
+
   return (
     <Screen
       title={classRow.name}
@@ -54,11 +77,7 @@ export function ClassHomeScreen(): ReactElement {
           onPress={() => sheets.openMenu({ title: classRow.name, items })}
         />
       }
-      footer={
-        isArchived
-          ? restoreButton
-          : hasStudents && <LessonButtons classId={classRow.id} today={today} />
-      }
+      footer={isArchived ? restoreButton : hasStudents && lessonButtons}
     >
       {!hasStudents && !isArchived && <NoStudentsState classId={classRow.id} />}
       {isArchived ? (
@@ -66,24 +85,22 @@ export function ClassHomeScreen(): ReactElement {
       ) : (
         <ToolGrid onSelect={(tool) => openTool(tool, startSession())} />
       )}
+      {openSession && !isArchived && <OpenSessionRow session={openSession} />}
       {hasStudents && <StudentList classRow={classRow} roster={roster} today={today} />}
     </Screen>
   );
 }
 
-function LessonButtons({ classId, today }: { classId: string; today: string }): ReactElement {
+function OpenSessionRow({ session }: { session: SessionRow }): ReactElement {
   const { t } = useLocale();
-  const startSession = useStartSession(classId);
-  const openSession = findOpenSession(useChildRows('session', classId), today);
   return (
-    <>
-      <RollCallButton classId={classId} />
+    <Row wrap justify="space-between">
+      <SessionStatusBadge session={session} />
       <Button
-        fill
-        icon="play"
-        label={t(openSession ? 'sessions.resume' : 'sessions.start')}
-        onPress={() => router.push(getSessionHref(startSession()))}
+        variant="link"
+        label={t('sessions.resume')}
+        onPress={() => router.push(getSessionHref(session))}
       />
-    </>
+    </Row>
   );
 }

@@ -1,27 +1,50 @@
-import type { SessionRow } from '@chalkline/api';
+import type { ClassRow, SessionRow, ToolInstanceRow } from '@chalkline/api';
 import { endTimer, toTimestamp } from '@chalkline/domain';
 import type { RowChange } from '@chalkline/sync';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Sheet, useCloseSheet } from '@/components/sheets';
-import { Button, ListCard } from '@/components/ui';
+import { Banner, Button, ListCard } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
-import { useChildRows } from '@/hooks/useRows';
+import { useRoster } from '@/hooks/useRoster';
+import { useChildRows, useRow } from '@/hooks/useRows';
 import { useRuntime } from '@/hooks/useRuntime';
 import { getToolHref } from '@/tools/shared';
+import { ActivityPicker } from './ActivityPicker';
 import { InstanceListRow } from './InstanceListRow';
-import { getSummaryHref } from './sessionHref';
 import { useActiveInstanceIds } from './useActiveInstanceIds';
+import { useUnfinishedInstances } from './useUnfinishedInstances';
 
-/** Ends `session`, stops its running and paused clocks, and opens the summary. */
-export function EndSessionSheet({ session }: { session: SessionRow }): ReactElement {
+interface EndSessionSheetProps {
+  classRow: ClassRow;
+  sessionId: string;
+  onEnded: () => void;
+}
+
+/** Ends a session and stops its clocks. It asks for the activity if the session has none. */
+export function EndSessionSheet({ sessionId, ...props }: EndSessionSheetProps): ReactElement {
+  const { t } = useLocale();
+  const session = useRow('session', sessionId);
+  if (session) return <EndSessionContent {...props} session={session} />;
+  return <Sheet title={t('sessions.end.title')} message={t('common.errors.notFoundMessage')} />;
+}
+
+function EndSessionContent({
+  classRow,
+  session,
+  onEnded,
+}: Omit<EndSessionSheetProps, 'sessionId'> & { session: SessionRow }): ReactElement {
   const { t } = useLocale();
   const { services, syncEngine } = useRuntime();
   const closeSheet = useCloseSheet();
+  const roster = useRoster(classRow.id, session.date);
+  const [asksForActivity] = useState(session.activity === '');
   const activeIds = useActiveInstanceIds(session);
   const activeInstances = useChildRows('toolInstance', session.id).filter(({ id }) =>
     activeIds.includes(id),
   );
+  const unfinishedInstances = useUnfinishedInstances({ classRow, session, roster });
+  const firstUnfinished = unfinishedInstances[0]?.instance;
   const hasClocks = activeInstances.length > 0;
 
   const endSession = (): void => {
@@ -34,28 +57,46 @@ export function EndSessionSheet({ session }: { session: SessionRow }): ReactElem
       { table: 'session', row: { ...session, endedAt: toTimestamp(nowMs) } },
     ]);
     closeSheet();
-    router.replace(getSummaryHref(session));
+    onEnded();
+  };
+
+  const openInstance = (instance: ToolInstanceRow): void => {
+    closeSheet();
+    router.push(getToolHref(classRow.id, instance));
+  };
+
+  const getMessage = (): string => {
+    if (firstUnfinished) return t('sessions.end.unfinishedMessage');
+    if (hasClocks) return t('sessions.end.clocksMessage', { count: activeInstances.length });
+    return t('sessions.end.message');
   };
 
   return (
     <Sheet
       title={t('sessions.end.title')}
-      message={
-        hasClocks
-          ? t('sessions.end.clocksMessage', { count: activeInstances.length })
-          : t('sessions.end.message')
-      }
+      message={getMessage()}
       footer={
         <>
+          {firstUnfinished && (
+            <Button
+              label={t('sessions.end.returnToTool')}
+              onPress={() => openInstance(firstUnfinished)}
+            />
+          )}
           <Button
-            variant={hasClocks ? 'danger' : 'primary'}
+            variant={hasClocks || firstUnfinished ? 'danger' : 'primary'}
             label={t(hasClocks ? 'sessions.end.stopAndEnd' : 'sessions.end.action')}
             onPress={endSession}
           />
-          <Button variant="secondary" label={t('sessions.end.cancel')} onPress={closeSheet} />
+          {!firstUnfinished && (
+            <Button variant="secondary" label={t('sessions.end.cancel')} onPress={closeSheet} />
+          )}
         </>
       }
     >
+      {unfinishedInstances.map(({ instance, description }) => (
+        <Banner key={instance.id} tone="warning" message={description} />
+      ))}
       {hasClocks && (
         <ListCard>
           {activeInstances.map((instance) => (
@@ -63,14 +104,12 @@ export function EndSessionSheet({ session }: { session: SessionRow }): ReactElem
               key={instance.id}
               instance={instance}
               isClockActive
-              onPress={() => {
-                closeSheet();
-                router.push(getToolHref(session.classId, instance));
-              }}
+              onPress={() => openInstance(instance)}
             />
           ))}
         </ListCard>
       )}
+      {asksForActivity && <ActivityPicker session={session} />}
     </Sheet>
   );
 }

@@ -2,7 +2,6 @@ import { isSessionOpen } from '@chalkline/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { NotFoundScreen } from '@/components/ErrorScreens';
-import { useSheets } from '@/components/sheets';
 import { Banner, Button, IconButton, Row, Screen, SectionHeader, Text } from '@/components/ui';
 import { formatAttendanceCounts } from '@/features/attendance/attendanceFormat';
 import { RollCallButton } from '@/features/attendance/RollCallButton';
@@ -12,7 +11,7 @@ import { useToday } from '@/hooks/useClockValue';
 import { useLocale } from '@/hooks/useLocale';
 import type { SessionContext } from '@/tools/types';
 import { ActivityPicker } from './ActivityPicker';
-import { EndSessionSheet } from './EndSessionSheet';
+import { EndSessionButton } from './EndSessionButton';
 import { RecordedList } from './RecordedList';
 import { getSessionTitle } from './sessionFormat';
 import { getSummaryHref } from './sessionHref';
@@ -29,18 +28,15 @@ function SessionContent({ context }: { context: SessionContext }): ReactElement 
   const { classRow, session, roster } = context;
   const locale = useLocale();
   const { t, formatDate } = locale;
-  const sheets = useSheets();
   const today = useToday();
   const openTool = useOpenTool();
   const openMenu = useSessionMenu(session);
   const dateText = formatDate(session.date, 'weekday');
 
   const primaryButton = isSessionOpen(session, today) ? (
-    <Button
-      fill
-      icon="flag-checkered"
-      label={t('sessions.end.action')}
-      onPress={() => sheets.open(<EndSessionSheet session={session} />)}
+    <EndSessionButton
+      sessionId={session.id}
+      onEnded={() => router.replace(getSummaryHref(session))}
     />
   ) : (
     <Button

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getTimerStatus } from '@chalkline/domain';
 import { buildClassFixture, getRelativeDate } from '@dev/testing/fixtures';
-import { renderApp } from '@dev/testing/renderApp';
+import { renderApp, skipTime } from '@dev/testing/renderApp';
 import { buildSessionFixture } from '@dev/testing/sessionFixture';
 import { pickDate, pressButton, pressRadio } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
@@ -66,6 +66,37 @@ test('ending a session stops its running clock', async () => {
   await pressButton('Stop and end session');
   const timer = getClassRows('toolInstance', classId).find(({ tool }) => tool === 'timer');
   expect(getTimerStatus(timer?.timerState)).toBe('ended');
+});
+
+async function endSessionDuring(protocol: RegExp, elapsedS: number) {
+  await renderSession();
+  await pressButton('Speed test');
+  await pressRadio(protocol);
+  await pressButton('Start');
+  await skipTime(elapsedS);
+  await pressButton('Back');
+  await pressButton('End session');
+}
+
+test('ending a session leads back to the students who are still running', async () => {
+  await endSessionDuring(/^VAMEVAL/, 130);
+  await pressButton('Record them first');
+  expect(await screen.findByText('2 still running')).toBeOnTheScreen();
+});
+
+test('ending a session names the students whose distance is missing', async () => {
+  await endSessionDuring(/^Cooper/, 730);
+  expect(screen.getByText('No MAS yet for Adam B., Alice R.')).toBeOnTheScreen();
+});
+
+test('a session that a tool started takes its activity when it ends', async () => {
+  const { getSessions } = await renderClassWithoutSession();
+  await pressButton('Draw');
+  await pressButton('Back');
+  await pressButton('End session');
+  await pressRadio('Badminton');
+  await pressButton('End session');
+  expect(getSessions()).toMatchObject([{ activity: 'Badminton', endedAt: expect.any(String) }]);
 });
 
 test('a countdown that has run out does not count as a running clock', async () => {

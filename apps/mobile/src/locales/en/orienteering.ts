@@ -1,5 +1,6 @@
 export const orienteering = {
   name: 'Orienteering',
+  unfinishedNames: 'Still out: {{names}}',
   modes: { freeOrder: 'Free order', setCourse: 'Set course', relayScore: 'Relay score' },
   modeHints: {
     freeOrder: 'Controls in any order. Most controls wins, then the fastest.',

@@ -48,6 +48,9 @@ export const sessions = {
       'A clock has not been stopped. Open it to record the students who are still going, or stop it now: what is recorded is kept.',
     clocksMessage_other:
       '{{count}} clocks have not been stopped. Open them to record the students who are still going, or stop them now: what is recorded is kept.',
+    unfinishedMessage:
+      'Some students have not finished. Record them first, or end without their results.',
+    returnToTool: 'Record them first',
     stopAndEnd: 'Stop and end session',
     cancel: 'Keep going',
   },

@@ -40,6 +40,7 @@ export const speedTest = {
   finishTitle: 'Finish the test?',
   finishTest: 'Finish the test',
   everyoneStopped: 'Everyone has stopped.',
+  unfinishedNames: 'No MAS yet for {{names}}',
   runningNames: 'Still running: {{names}}',
   finishWithMas_one: 'Give this student {{speed}}',
   finishWithMas_other: 'Give these {{count}} students {{speed}}',

@@ -2,6 +2,7 @@ import type * as en from '../en';
 
 export const orienteering: typeof en.orienteering = {
   name: 'Orientation',
+  unfinishedNames: 'Pas encore rentrés : {{names}}',
   modes: { freeOrder: 'Ordre libre', setCourse: 'Ordre imposé', relayScore: 'Relais score' },
   modeHints: {
     freeOrder: 'Balises dans n’importe quel ordre. Classement au nombre de balises, puis au temps.',

@@ -50,6 +50,8 @@ export const sessions: typeof en.sessions = {
       'Un chrono n’est pas arrêté. Ouvrez-le pour relever les élèves encore en course, ou arrêtez-le maintenant : les relevés sont conservés.',
     clocksMessage_other:
       '{{count}} chronos ne sont pas arrêtés. Ouvrez-les pour relever les élèves encore en course, ou arrêtez-les maintenant : les relevés sont conservés.',
+    unfinishedMessage: 'Des élèves n’ont pas fini. Relevez leurs résultats, ou terminez sans eux.',
+    returnToTool: 'Relever leurs résultats',
     stopAndEnd: 'Arrêter et terminer la séance',
     cancel: 'Continuer la séance',
   },

@@ -42,6 +42,7 @@ export const speedTest: typeof en.speedTest = {
   finishTitle: 'Terminer le test ?',
   finishTest: 'Terminer le test',
   everyoneStopped: 'Tout le monde s’est arrêté.',
+  unfinishedNames: 'Pas encore de VMA pour {{names}}',
   runningNames: 'Encore en course : {{names}}',
   finishWithMas_one: 'Attribuer {{speed}} à cet élève',
   finishWithMas_other: 'Attribuer {{speed}} à ces {{count}} élèves',

@@ -1,6 +1,7 @@
 import type { ResultRow } from '@chalkline/api';
 import {
   filterResults,
+  findUnfinishedRun,
   getOrienteeringScore,
   listDeadlineOffsetsS,
   rankOrienteering,
@@ -10,6 +11,7 @@ import {
   type SoundSchedule,
 } from '@chalkline/domain';
 import { weakMapMemoize } from '@reduxjs/toolkit';
+import { joinNames } from '@/hooks/useRoster';
 import type { InstanceOf, ResultDefinition, ToolDefinition } from '../types';
 import type { OrienteeringSettings } from './eventSetup';
 import { formatOutcome, formatScore } from './orienteeringFormat';
@@ -70,6 +72,14 @@ export const orienteeringTool: ToolDefinition<InstanceOf<'orienteering'>> = {
   getInstanceTitle: ({ settings }, { t }) => t(`orienteering.modes.${settings.mode}`),
   Screen: OrienteeringScreen,
   getResultSoundSchedule: buildSoundSchedule,
+  describeUnfinished({ roster, results, locale }) {
+    const studentIds = filterResults(results, 'orienteering')
+      .filter(({ payload }) => findUnfinishedRun(payload))
+      .map(({ studentId }) => studentId);
+    const students = roster.filter(({ student }) => studentIds.includes(student.id));
+    const names = joinNames(students);
+    return names ? locale.t('orienteering.unfinishedNames', { names }) : null;
+  },
   buildReport: buildOrienteeringReport,
   result: orienteeringResult,
 };

@@ -281,3 +281,11 @@ test("a team's rank reaches each member's record", async () => {
   await app.relaunch(`/classes/${fixture.classId}/students/${fixture.studentIds[3]}`);
   expect(await screen.findByText(/Blue · 1st of 2/)).toBeOnTheScreen();
 });
+
+test('ending the session names the runners who are still out', async () => {
+  await openOrienteering();
+  await start();
+  await pressButton('Back');
+  await pressButton('End session');
+  expect(screen.getByText('Still out: Adam B., Alice R., Camille D., Chloé V.')).toBeOnTheScreen();
+});

@@ -7,13 +7,13 @@ import { useToast } from '@/components/ToastHost';
 import { IconButton, Text } from '@/components/ui';
 import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
-import { filterPresent, joinNames, type RosterEntry } from '@/hooks/useRoster';
+import { joinNames, type RosterEntry } from '@/hooks/useRoster';
 import type { RootState } from '@/store';
 import { formatSpeed, useStudentResult } from '../shared';
 import { BeepScheduleSheet } from './BeepScheduleSheet';
 import { MasChoiceSheet } from './MasChoiceSheet';
 import { RunScreen, type RunProps } from './RunScreen';
-import { filterListedStudents, isUnrated } from './speedTestSettings';
+import { filterListedStudents, filterUnfinishedStudents, isUnrated } from './speedTestSettings';
 import { StageCard } from './StageCard';
 import { useSpeedTestWriter, type StopOutcome } from './useSpeedTestWriter';
 
@@ -22,10 +22,7 @@ type TestState = Pick<ProgressiveRunProps, 'context' | 'settings'>;
 
 function selectRunningStudents(state: RootState, { context, settings }: TestState): RosterEntry[] {
   const results = selectInstanceResults(state, context.instanceId);
-  const stoppedIds = new Set(results.map(({ studentId }) => studentId));
-  return filterPresent(filterListedStudents(context.roster, settings)).filter(
-    ({ student }) => !stoppedIds.has(student.id) && !isUnrated(settings, student.id),
-  );
+  return filterUnfinishedStudents(context.roster, settings, results);
 }
 
 export function ProgressiveRun(props: ProgressiveRunProps): ReactElement {

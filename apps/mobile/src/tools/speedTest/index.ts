@@ -1,11 +1,12 @@
 import { buildBeepSchedule, isProgressive, type ResultOf } from '@chalkline/domain';
+import { joinNames } from '@/hooks/useRoster';
 import { formatDistance, formatSpeed } from '../shared';
 import type { ResultDefinition, ToolDefinition } from '../types';
 import { MasEditorSheet } from './MasEditorSheet';
 import { formatMasDetail } from './masFormat';
 import { buildSpeedTestReport } from './speedTestReport';
 import { SpeedTestScreen } from './SpeedTestScreen';
-import type { SpeedTestInstance } from './speedTestSettings';
+import { filterUnfinishedStudents, type SpeedTestInstance } from './speedTestSettings';
 
 const masResult: ResultDefinition<ResultOf<'mas'>> = {
   tool: 'mas',
@@ -48,6 +49,11 @@ export const speedTestTool: ToolDefinition<SpeedTestInstance> = {
     beeps: buildBeepSchedule(protocol),
     isCountdown: !isProgressive(protocol),
   }),
+  describeUnfinished({ roster, instance, results, locale }) {
+    const students = filterUnfinishedStudents(roster, instance.settings, results);
+    const names = joinNames(students);
+    return names ? locale.t('speedTest.unfinishedNames', { names }) : null;
+  },
   buildReport: buildSpeedTestReport,
   result: masResult,
 };

@@ -1,4 +1,6 @@
-import type { RosterEntry } from '@/hooks/useRoster';
+import type { ResultRow } from '@chalkline/api';
+import { filterResults } from '@chalkline/domain';
+import { filterPresent, type RosterEntry } from '@/hooks/useRoster';
 import type { ToolClock } from '../shared';
 import type { InstanceOf, ToolContext } from '../types';
 
@@ -16,6 +18,18 @@ export function filterListedStudents(
 ): RosterEntry[] {
   return roster.filter(
     ({ student, status }) => status !== 'present' || !studentIds || studentIds.includes(student.id),
+  );
+}
+
+/** Returns the present participants who have no MAS among `results` and did not stop without one. */
+export function filterUnfinishedStudents(
+  roster: readonly RosterEntry[],
+  settings: SpeedTestSettings,
+  results: readonly ResultRow[],
+): RosterEntry[] {
+  const ratedIds = new Set(filterResults(results, 'mas').map(({ studentId }) => studentId));
+  return filterPresent(filterListedStudents(roster, settings)).filter(
+    ({ student }) => !ratedIds.has(student.id) && !isUnrated(settings, student.id),
   );
 }
 
