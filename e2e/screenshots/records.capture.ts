@@ -119,7 +119,7 @@ test('roster import', async ({ openDevice }) => {
 
   await device.fillField(t('rosterImport.pasteLabel'), 'Ana Garcia Lopez\nHugo Petit\nNour Yilmaz');
   await device.captureScreenshot('import-pasted');
-  await device.tap(/^Ana Garcia L/);
+  await device.tap(/^Ana G\./);
   await device.captureScreenshot('import-edit');
   await device.tap(t('common.close'));
   await device.tap(t('common.back'));

@@ -77,22 +77,26 @@ function findLastNameIndex(words: string[], defaultIndex: number): number {
   return particleIndex < 0 ? defaultIndex : Math.min(particleIndex, defaultIndex);
 }
 
-function splitUnmarkedName(name: string, order: RosterNameOrder): NameParts {
+/** Keeps a second word in the first name only if it is a common one, so that no last name is stored. */
+function splitUnmarkedName(
+  name: string,
+  { nameOrder, hasSingleLastNames }: RosterMapping,
+): NameParts {
   const words = name.split(' ');
   const lastIndex = words.length - 1;
   if (lastIndex === 0) return { firstName: name, lastName: '' };
-  if (order === 'firstLast')
-    return createNameParts(words, findLastNameIndex(words, lastIndex), order);
-  // The last name runs to the first common first name, or else to the word after its particles.
-  const minimumIndex = words.findIndex((word) => !PARTICLE.test(word)) + 1;
-  const commonNameIndex = words.findIndex(
-    (word, index) => index >= minimumIndex && isCommonFirstName(word),
-  );
-  return createNameParts(
-    words,
-    Math.min(Math.max(commonNameIndex, minimumIndex, 1), lastIndex),
-    order,
-  );
+  const isFirstNameWord = (word: string): boolean => hasSingleLastNames || isCommonFirstName(word);
+  const findSplitIndex = (minimumIndex: number, isMatch: (word: string) => boolean): number => {
+    const index = words.findIndex((word, wordIndex) => wordIndex >= minimumIndex && isMatch(word));
+    return index < 0 ? lastIndex : index;
+  };
+  if (nameOrder === 'firstLast') {
+    const lastNameIndex = findSplitIndex(1, (word) => !isFirstNameWord(word));
+    return createNameParts(words, findLastNameIndex(words, lastNameIndex), nameOrder);
+  }
+  // The last name includes its particles and at least one more word.
+  const minimumIndex = Math.max(1, words.findIndex((word) => !PARTICLE.test(word)) + 1);
+  return createNameParts(words, findSplitIndex(minimumIndex, isFirstNameWord), nameOrder);
 }
 
 export function splitFullName(name: string, mapping: RosterMapping): NameParts {
@@ -102,13 +106,12 @@ export function splitFullName(name: string, mapping: RosterMapping): NameParts {
       ? { firstName: parts.lastName, lastName: parts.firstName }
       : parts;
   }
-  const words = name.split(' ');
-  if (!mapping.hasDoubleLastNames || words.length < 3) {
-    return splitUnmarkedName(name, mapping.nameOrder);
-  }
-  const splitIndex =
-    mapping.nameOrder === 'firstLast' ? findLastNameIndex(words, words.length - 2) : 2;
-  return createNameParts(words, splitIndex, mapping.nameOrder);
+  return splitUnmarkedName(name, mapping);
+}
+
+/** Tells whether `name` has three words or more besides particles, and no mark of its last name. */
+export function isAmbiguousName(name: string): boolean {
+  return isUnmarkedName(name) && name.split(' ').filter((word) => !PARTICLE.test(word)).length > 2;
 }
 
 /** Tells whether the split of `name` depends on the mapping's `nameOrder`. */

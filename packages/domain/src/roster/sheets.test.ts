@@ -39,10 +39,19 @@ describe('readRosterSheets', () => {
     expect(lines.map((line) => line.isNameAmbiguous)).toEqual([true, false, false]);
   });
 
-  test('keeps one initial of two last names when the mapping says so', () => {
-    const { grid, mapping } = detectSheet('Ana Garcia Lopez\nJuan Pablo Ruiz Diaz\nLéa Martin');
-    const names = readNames({ grid, mapping: { ...mapping, hasDoubleLastNames: true } });
-    expect(names).toEqual(['Ana G.', 'Juan Pablo R.', 'Léa M.']);
+  test.each([
+    ['firstLast', 'Ana Garcia Lopez', 'Ana G.'],
+    ['firstLast', 'Jean Pierre Ruiz Diaz', 'Jean Pierre R.'],
+    ['lastFirst', 'Garcia Lopez Ximena', 'Ximena G.'],
+  ] as const)('keeps only an initial of two last names: %s, %s', (nameOrder, name, expected) => {
+    const { grid, mapping } = detectSheet(name);
+    expect(readNames({ grid, mapping: { ...mapping, nameOrder } })).toEqual([expected]);
+  });
+
+  test('keeps several first names when the mapping says so', () => {
+    const { grid, mapping } = detectSheet('Mary Kate Olsen\nLéa Martin');
+    const names = readNames({ grid, mapping: { ...mapping, hasSingleLastNames: true } });
+    expect(names).toEqual(['Mary Kate O.', 'Léa M.']);
   });
 });
 

@@ -2,7 +2,7 @@ import { RosterError } from './errors';
 import { extractRoster, readNameParts } from './extractRoster';
 import { MAX_ROSTER_STUDENTS } from './limits';
 import { detectRosterMapping, swapRosterNames } from './mapping';
-import { isUnmarkedName } from './names';
+import { isAmbiguousName, isUnmarkedName } from './names';
 import type {
   Roster,
   RosterGrid,
@@ -22,7 +22,7 @@ export interface RosterLine extends RosterStudent {
   key: string;
   /** The whole name as the list has it. It is shown in the preview and never stored. */
   sourceName: string;
-  /** The first name has several words, and nothing marks where the last name starts. */
+  /** The name has three words or more, and nothing marks where the last name starts. */
   isNameAmbiguous: boolean;
 }
 
@@ -75,7 +75,7 @@ export function readRosterSheets(sheets: readonly RosterSheet[]): RosterContent 
         classLabel: student.classLabel ?? (hasSeveralLists ? grid.sheetName : null),
         key: `${sheetIndex}:${student.lineNumber}`,
         sourceName: fullName || `${firstName} ${lastName}`.trim(),
-        isNameAmbiguous: firstName.includes(' ') && isUnmarkedName(fullName),
+        isNameAmbiguous: isAmbiguousName(fullName),
       };
     }),
   );

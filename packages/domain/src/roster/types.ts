@@ -26,8 +26,8 @@ export interface RosterMapping {
   nameOrder: RosterNameOrder;
   /** The capitals, comma or initial of a `fullName` mark its first name, not its last name. */
   isMarkInverted?: boolean;
-  /** An unmarked `fullName` of three words or more holds two last names: "Ana Garcia Lopez". */
-  hasDoubleLastNames?: boolean;
+  /** An unmarked `fullName` of three words or more has one last name: "Mary Kate Olsen". */
+  hasSingleLastNames?: boolean;
 }
 
 export interface RosterName {

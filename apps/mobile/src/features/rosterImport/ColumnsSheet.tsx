@@ -97,7 +97,7 @@ function ColumnList({ sheet, onChange }: MappingEditorProps): ReactElement {
 function MappingOptions({ sheet: { grid, mapping }, onChange }: MappingEditorProps): ReactElement {
   const { t } = useLocale();
   const nameOptions = mapping.fields.includes('fullName')
-    ? (['hasDoubleLastNames', 'isMarkInverted'] as const)
+    ? (['hasSingleLastNames', 'isMarkInverted'] as const)
     : [];
   const findHeaderRowIndex = (): number =>
     detectRosterMapping(grid).headerRowIndex ?? grid.rows.findIndex((row) => row.some(Boolean));
