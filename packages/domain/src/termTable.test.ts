@@ -79,7 +79,7 @@ test('groupTermResults gives one group for each use of a tool, newest session fi
     buildResult(november, 'mas', {}, 'test'),
   ];
   const groups = groupTermResults(sessions, (id) => results.filter((row) => row.sessionId === id));
-  expect(groups.map(({ key }) => key)).toEqual(['test', 'jump', 'throw']);
+  expect(groups.map(({ toolInstanceId }) => toolInstanceId)).toEqual(['test', 'jump', 'throw']);
 });
 
 test.each([

@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui';
 import type { ExportableReport } from '@/hooks/useReportExport';
 import type { RosterEntry } from '@/hooks/useRoster';
 import type { Locale } from '@/locales';
+import type * as en from '@/locales/en';
 import type { RootState } from '@/store';
 import type { Tone } from '@/theme';
 
@@ -44,6 +45,8 @@ export interface ReportSource<
   locale: Locale;
 }
 
+type NumericUnit = keyof (typeof en)['tools']['numericUnits'];
+
 export interface ResultDescription {
   title: string;
   detail?: string;
@@ -67,6 +70,8 @@ export interface ResultDefinition<Result extends ResultRow = ResultRow> {
   ): ResultDescription;
   /** The number that sorts a column of these Results and stands for one in a spreadsheet. */
   getNumericValue(result: Result): number | null;
+  /** The unit of `getNumericValue`, which a spreadsheet's header names. */
+  getNumericUnit(result: Result): NumericUnit;
   /** A sentence for the confirmation that deletes these Results with their instance or session. */
   getDeletionNote?(locale: Locale): string;
   /** A sheet that shows the Result in full and corrects it. */

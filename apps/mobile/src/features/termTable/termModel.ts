@@ -29,6 +29,8 @@ export interface TermColumn {
   getTitle: () => string;
   /** A unit or a date. */
   getCaption: () => string;
+  /** The unit of `getValue`, if the caption is not one. */
+  getUnit?: () => string;
   getValue: (row: TermRow) => number | null;
   getText: (row: TermRow) => string | null;
   /** The decimals of `getValue` in a spreadsheet; by default as many as it has. */
@@ -82,7 +84,8 @@ function buildSummaryColumns({ t, formatNumber }: Locale): TermColumn[] {
 
 function buildResultColumn(group: TermResultGroup, state: RootState, locale: Locale): TermColumn[] {
   const definition = findResultDefinition(group.tool);
-  if (!definition) return [];
+  const [firstResult] = group.resultByStudentId.values();
+  if (!definition || !firstResult) return [];
   const instance = selectRow(state, 'toolInstance', group.toolInstanceId ?? '');
   const column: TermColumn = {
     key: group.key,
@@ -91,6 +94,7 @@ function buildResultColumn(group: TermResultGroup, state: RootState, locale: Loc
       (instance && findTool(instance.tool)?.getInstanceTitle(instance, locale)) ??
       definition.getName(locale),
     getCaption: () => locale.formatDate(group.session.date, 'short'),
+    getUnit: () => locale.t(`tools.numericUnits.${definition.getNumericUnit(firstResult)}`),
     getValue({ student }) {
       const result = group.resultByStudentId.get(student.id);
       return result ? definition.getNumericValue(result) : null;

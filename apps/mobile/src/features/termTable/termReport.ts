@@ -25,12 +25,15 @@ interface TermReportSource {
 /** The PDF has each value with its unit, and the CSV has plain numbers to calculate with. */
 export function buildTermReport(source: TermReportSource): ExportableReport {
   const { classRow, filter, rows, columns, locale } = source;
-  const buildTable = (getCell: (column: TermColumn, row: TermRow) => ReportCell): ReportTable => ({
+  const buildTable = (
+    getCaption: (column: TermColumn) => string,
+    getCell: (column: TermColumn, row: TermRow) => ReportCell,
+  ): ReportTable => ({
     type: 'table',
     columns: [
       { label: locale.t('common.student') },
       ...columns.map((column) => ({
-        label: `${column.getTitle()} (${column.getCaption()})`,
+        label: `${column.getTitle()} (${getCaption(column)})`,
         align: 'right' as const,
         fractionDigits: column.fractionDigits,
       })),
@@ -44,8 +47,18 @@ export function buildTermReport(source: TermReportSource): ExportableReport {
     language: locale.language,
     orientation: 'landscape',
     sections: [
-      { blocks: [buildTable((column, row) => preventWrapping(column.getText(row) ?? '–'))] },
+      {
+        blocks: [
+          buildTable(
+            (column) => column.getCaption(),
+            (column, row) => preventWrapping(column.getText(row) ?? '–'),
+          ),
+        ],
+      },
     ],
-    csvTable: buildTable((column, row) => column.getValue(row) ?? column.getText(row)),
+    csvTable: buildTable(
+      (column) => [column.getCaption(), column.getUnit?.()].filter(Boolean).join(', '),
+      (column, row) => column.getValue(row) ?? column.getText(row),
+    ),
   };
 }

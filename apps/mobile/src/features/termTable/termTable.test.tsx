@@ -81,6 +81,11 @@ test('the CSV holds plain numbers in the order of the screen', async () => {
   ]);
 });
 
+test('the CSV names the unit of each result column', async () => {
+  const { exportCsv } = await openTermTable();
+  expect((await exportCsv())[0]).toMatch(/"Long jump \([^)]+, m\)","[^"]+, km\/h\)"$/);
+});
+
 test('a result written while the table is open appears in it', async () => {
   const { app, fixture } = await openTermTable();
   const session = { date: '2025-12-01', activity: 'Running', toolUses: [buildRunUse([15])] };

@@ -15,6 +15,7 @@ const counterResult: ResultDefinition<ResultOf<'counter'>> = {
     value: t('counter.actionCount', { count: sumCounts(payload.counts) }),
   }),
   getNumericValue: ({ payload }) => sumCounts(payload.counts),
+  getNumericUnit: () => 'actions',
   EditorSheet: CounterEditorSheet,
 };
 

@@ -22,6 +22,7 @@ const impactResult: ResultDefinition<ResultOf<'impact'>> = {
     };
   },
   getNumericValue: ({ payload }) => calculateAccuracy(payload.impacts).percent,
+  getNumericUnit: () => 'percent',
   EditorSheet: ImpactEditorSheet,
 };
 

@@ -20,6 +20,7 @@ const lapResult: ResultDefinition<ResultOf<'lap'>> = {
     };
   },
   getNumericValue: ({ payload }) => sumLapTimes(payload.lapTimesS) || null,
+  getNumericUnit: () => 'seconds',
   EditorSheet: LapSheet,
 };
 

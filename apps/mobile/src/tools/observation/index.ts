@@ -1,4 +1,4 @@
-import { calculateObservationScore, type ResultOf } from '@chalkline/domain';
+import { calculateObservationScore, usesStars, type ResultOf } from '@chalkline/domain';
 import type { InstanceOf, ResultDefinition, ToolDefinition } from '../types';
 import { ObservationEditorSheet } from './ObservationEditorSheet';
 import { formatMark, formatObservationScore, getObservationTitle } from './observationFormat';
@@ -18,6 +18,7 @@ const observationResult: ResultDefinition<ResultOf<'observation'>> = {
     value: formatObservationScore(payload, locale),
   }),
   getNumericValue: ({ payload }) => calculateObservationScore(payload),
+  getNumericUnit: ({ payload }) => (usesStars(payload.mode) ? 'stars' : 'ticks'),
   EditorSheet: ObservationEditorSheet,
 };
 

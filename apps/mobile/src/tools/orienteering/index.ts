@@ -61,6 +61,7 @@ const orienteeringResult: ResultDefinition<OrienteeringResult> = {
     };
   },
   getNumericValue: ({ payload }) => getOrienteeringScore(payload),
+  getNumericUnit: ({ payload }) => (payload.mode === 'relayScore' ? 'points' : 'controls'),
   EditorSheet: RunSheet,
 };
 

@@ -22,6 +22,7 @@ const scoreResult: ResultDefinition<ResultOf<'score'>> = {
     };
   },
   getNumericValue: (result) => result.payload.value,
+  getNumericUnit: (result) => result.payload.unit,
   EditorSheet: ScoreEditorSheet,
 };
 

@@ -19,6 +19,7 @@ const masResult: ResultDefinition<ResultOf<'mas'>> = {
     value: formatSpeed(payload.masKmh, locale),
   }),
   getNumericValue: (result) => result.payload.masKmh,
+  getNumericUnit: () => 'kmh',
   EditorSheet: MasEditorSheet,
 };
 
@@ -36,6 +37,7 @@ export const lapTallyResult: ResultDefinition<ResultOf<'lapTally'>> = {
     value: locale.t('tools.lapCount', { count: payload.lapCount }),
   }),
   getNumericValue: (result) => result.payload.lapCount,
+  getNumericUnit: () => 'laps',
 };
 
 export const speedTestTool: ToolDefinition<SpeedTestInstance> = {

@@ -15,5 +15,6 @@ export const summaryResult: ResultDefinition<ResultOf<'summary'>> = {
     value: `${payload.level}/${ENGAGEMENT_KEYS.length}`,
   }),
   getNumericValue: (result) => result.payload.level,
+  getNumericUnit: () => 'level',
   EditorSheet: SummaryEditorSheet,
 };

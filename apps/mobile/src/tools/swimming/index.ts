@@ -25,6 +25,7 @@ const swimResult: ResultDefinition<ResultOf<'swim'>> = {
     };
   },
   getNumericValue: ({ payload }) => payload.validatedSteps.length,
+  getNumericUnit: () => 'steps',
   getDeletionNote: ({ t }) => t('swimming.deletionNote'),
 };
 

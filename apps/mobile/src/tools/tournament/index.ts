@@ -26,6 +26,7 @@ const tournamentResult: ResultDefinition<ResultOf<'tournament'>> = {
     };
   },
   getNumericValue: (result) => result.payload.rank,
+  getNumericUnit: () => 'rank',
 };
 
 export const tournamentTool: ToolDefinition<InstanceOf<'tournament'>> = {
