@@ -18,6 +18,7 @@ import {
   SectionHeader,
 } from '@/components/ui';
 import { RosterScreen } from '@/features/students/RosterScreen';
+import { useArchiveGuard } from '@/hooks/useArchiveGuard';
 import { useToday } from '@/hooks/useClockValue';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
 import { useLocale } from '@/hooks/useLocale';
@@ -37,6 +38,7 @@ export function ExemptionsScreen(): ReactElement {
   const { t } = useLocale();
   const sheets = useSheets();
   const classRow = useCurrentClass();
+  const guardEdit = useArchiveGuard(classRow.id);
   const today = useToday();
   const roster = useRoster(classRow.id, today);
   const groups = groupExcusals(useClassRows('exemption', classRow.id), today);
@@ -50,7 +52,7 @@ export function ExemptionsScreen(): ReactElement {
           fill
           icon="plus"
           label={t('attendance.exemptions.add')}
-          onPress={() => sheets.open(<StudentChoiceSheet roster={roster} />)}
+          onPress={guardEdit(() => sheets.open(<StudentChoiceSheet roster={roster} />))}
         />
       }
     >
@@ -91,6 +93,7 @@ function ExemptionListRow({ exemption, tone }: ExemptionListRowProps): ReactElem
   const locale = useLocale();
   const sheets = useSheets();
   const student = useRow('student', exemption.studentId);
+  const guardEdit = useArchiveGuard(useCurrentClass().id);
   if (!student) return null;
   const duration = locale.t('attendance.exemptions.dayCount', {
     count: countCalendarDays(exemption.fromDate, exemption.toDate),
@@ -102,7 +105,9 @@ function ExemptionListRow({ exemption, tone }: ExemptionListRowProps): ReactElem
       title={formatStudentName(student)}
       subtitle={exemption.reason ? `${dates}\n${exemption.reason}` : dates}
       monogram={{ shape: 'circle', size: 40, tone, initials: getStudentInitials(student) }}
-      onPress={() => sheets.open(<ExemptionSheet student={student} exemption={exemption} />)}
+      onPress={guardEdit(() =>
+        sheets.open(<ExemptionSheet student={student} exemption={exemption} />),
+      )}
     />
   );
 }

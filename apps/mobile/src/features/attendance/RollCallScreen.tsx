@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ArchivedClassScreen } from '@/components/ArchivedClassScreen';
 import { NotFoundScreen } from '@/components/ErrorScreens';
 import { StudentGrid, StudentTile } from '@/components/studentGrid';
 import { Column, Text } from '@/components/ui';
@@ -20,7 +21,11 @@ export function RollCallScreen(): ReactElement {
   const { sessionId } = useLocalSearchParams<{ sessionId?: string }>();
   const session = useRow('session', sessionId);
   const today = useToday();
-  if (sessionId && !session) return <NotFoundScreen />;
+  const classRow = useCurrentClass();
+  const { t } = useLocale();
+  if (sessionId && session?.classId !== classRow.id) return <NotFoundScreen />;
+  if (classRow.archivedAt)
+    return <ArchivedClassScreen classRow={classRow} title={t('attendance.rollCall.title')} />;
   return <RollCall date={session?.date ?? today} />;
 }
 

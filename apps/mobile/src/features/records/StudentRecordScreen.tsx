@@ -6,6 +6,7 @@ import { NotFoundScreen } from '@/components/ErrorScreens';
 import { useSheets } from '@/components/sheets';
 import { IconButton, MetricCard, Row, Screen } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
+import { useArchiveGuard } from '@/hooks/useArchiveGuard';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
 import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
@@ -32,7 +33,8 @@ function StudentRecord({ student }: { student: StudentRow }): ReactElement {
   const classRow = useCurrentClass();
   const results = useChildRows('result', student.id);
   const swimSteps = useChildRows('swimStep', student.id);
-  const enterMas = useEnterMas(student);
+  const guardEdit = useArchiveGuard(classRow.id);
+  const enterMas = guardEdit(useEnterMas(student));
   const { openExportMenu } = useReportExport();
   const { t } = locale;
   const name = formatStudentName(student);

@@ -3,6 +3,7 @@ import { formatStudentName } from '@chalkline/domain';
 import { selectResultSyncState, selectRow } from '@chalkline/sync';
 import { router } from 'expo-router';
 import { useSheets, type MenuItem } from '@/components/sheets';
+import { useArchiveGuard } from '@/hooks/useArchiveGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { useRuntime } from '@/hooks/useRuntime';
 import { buildDeletions } from '@/state/deletions';
@@ -19,6 +20,7 @@ export function useResultMenu(student: StudentRow): OpenResultMenu {
   const { store, syncEngine } = useRuntime();
   const { t } = locale;
   const { classId } = student;
+  const guardEdit = useArchiveGuard(classId);
 
   const deleteResult = async (result: ResultRow, label: string): Promise<void> => {
     const isConfirmed = await sheets.confirmDeletion({
@@ -68,7 +70,7 @@ export function useResultMenu(student: StudentRow): OpenResultMenu {
       items.push({
         label: t('records.correct'),
         icon: 'pencil-outline',
-        onPress: () => sheets.open(<EditorSheet result={result} />),
+        onPress: guardEdit(() => sheets.open(<EditorSheet result={result} />)),
       });
     }
     if (originItem) items.push(originItem);
@@ -76,7 +78,7 @@ export function useResultMenu(student: StudentRow): OpenResultMenu {
       label: t('records.deleteResult'),
       icon: 'trash-can-outline',
       isDestructive: true,
-      onPress: () => void deleteResult(result, label),
+      onPress: guardEdit(() => deleteResult(result, label)),
     });
     const message = [locale.formatDate(result.createdAt, 'long'), detail].filter(Boolean);
     sheets.openMenu({ title: label, message: message.join(' · '), items });

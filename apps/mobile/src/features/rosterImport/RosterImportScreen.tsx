@@ -1,11 +1,13 @@
 import type { ClassRow } from '@chalkline/api';
 import { router, useLocalSearchParams, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { ArchivedClassScreen } from '@/components/ArchivedClassScreen';
 import { NotFoundScreen, ReadErrorScreen } from '@/components/ErrorScreens';
 import { useSheets } from '@/components/sheets';
 import { LoadingState, Screen } from '@/components/ui';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useLoadedClass } from '@/hooks/useLoadedClass';
+import { useLocale } from '@/hooks/useLocale';
 import { useRow } from '@/hooks/useRows';
 import { useSyncEngine } from '@/hooks/useRuntime';
 import type { ImportSource } from './importDraft';
@@ -21,10 +23,13 @@ export function RosterImportScreen(): ReactElement {
 }
 
 function ClassImport({ classId }: { classId: string }): ReactElement {
+  const { t } = useLocale();
   const syncEngine = useSyncEngine();
   const classRow = useRow('class', classId);
   const status = useLoadedClass(classId);
   if (!classRow) return <NotFoundScreen />;
+  if (classRow.archivedAt)
+    return <ArchivedClassScreen classRow={classRow} title={t('rosterImport.title')} />;
   if (status === 'error') return <ReadErrorScreen onRetry={() => syncEngine.loadClass(classId)} />;
   if (status === 'ready') return <RosterImport targetClass={classRow} />;
   return (

@@ -68,9 +68,9 @@ export function useSessionsInUse(): SessionRow[] {
   const today = useToday();
   return useAppSelector(
     (state) =>
-      selectRootRows(state, 'class').flatMap(({ id }) =>
-        selectClassSessionsInUse(state, id, today),
-      ),
+      selectRootRows(state, 'class')
+        .filter(({ archivedAt }) => !archivedAt)
+        .flatMap(({ id }) => selectClassSessionsInUse(state, id, today)),
     shallowEqual,
   );
 }

@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { useSheets, type MenuItem } from '@/components/sheets';
 import { Card, IconButton, ListCard, Text } from '@/components/ui';
 import { buildInstanceReport } from '@/features/toolHost/instanceReport';
+import { useArchiveGuard } from '@/hooks/useArchiveGuard';
 import { useLocale } from '@/hooks/useLocale';
 import { useReportExport } from '@/hooks/useReportExport';
 import { useChildRows } from '@/hooks/useRows';
@@ -24,6 +25,7 @@ export function RecordedList({ context }: { context: SessionContext }): ReactEle
   const { t } = locale;
   const { store, syncEngine } = useRuntime();
   const sheets = useSheets();
+  const guardEdit = useArchiveGuard(context.classRow.id);
   const { openExportMenu } = useReportExport();
   const instances = sortByCreation(useChildRows('toolInstance', context.session.id));
   const activeIds = useActiveInstanceIds(context.session);
@@ -63,7 +65,7 @@ export function RecordedList({ context }: { context: SessionContext }): ReactEle
           label: t('common.delete'),
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: () => deleteInstance(instance),
+          onPress: guardEdit(() => deleteInstance(instance)),
         },
       ],
     });

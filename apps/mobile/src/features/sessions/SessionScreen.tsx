@@ -33,19 +33,20 @@ function SessionContent({ context }: { context: SessionContext }): ReactElement 
   const openMenu = useSessionMenu(session);
   const dateText = formatDate(session.date, 'weekday');
 
-  const primaryButton = isSessionOpen(session, today) ? (
-    <EndSessionButton
-      sessionId={session.id}
-      onEnded={() => router.replace(getSummaryHref(session))}
-    />
-  ) : (
-    <Button
-      fill
-      icon="message-star-outline"
-      label={t('summary.title')}
-      onPress={() => router.push(getSummaryHref(session))}
-    />
-  );
+  const primaryButton =
+    isSessionOpen(session, today) && !classRow.archivedAt ? (
+      <EndSessionButton
+        sessionId={session.id}
+        onEnded={() => router.replace(getSummaryHref(session))}
+      />
+    ) : (
+      <Button
+        fill
+        icon="message-star-outline"
+        label={t('summary.title')}
+        onPress={() => router.push(getSummaryHref(session))}
+      />
+    );
 
   return (
     <Screen
@@ -54,7 +55,7 @@ function SessionContent({ context }: { context: SessionContext }): ReactElement 
       actions={<IconButton icon="dots-horizontal" label={t('sessions.menu')} onPress={openMenu} />}
       footer={
         <>
-          <RollCallButton classId={classRow.id} sessionId={session.id} />
+          {!classRow.archivedAt && <RollCallButton classId={classRow.id} sessionId={session.id} />}
           {primaryButton}
         </>
       }

@@ -4,6 +4,7 @@ import { selectSessionResults } from '@chalkline/sync';
 import { router } from 'expo-router';
 import { useSheets, type MenuItem } from '@/components/sheets';
 import { navigateBack } from '@/components/ui';
+import { useArchiveGuard } from '@/hooks/useArchiveGuard';
 import { useToday } from '@/hooks/useClockValue';
 import { useLocale } from '@/hooks/useLocale';
 import { useChildRows } from '@/hooks/useRows';
@@ -18,6 +19,7 @@ export function useSessionMenu(session: SessionRow): () => void {
   const { t } = locale;
   const { store, syncEngine } = useRuntime();
   const sheets = useSheets();
+  const guardEdit = useArchiveGuard(session.classId);
   const today = useToday();
   const sessions = useChildRows('session', session.classId);
   const canResume = session.date === today && !findOpenSession(sessions, today);
@@ -39,7 +41,9 @@ export function useSessionMenu(session: SessionRow): () => void {
   const resumeItem: MenuItem = {
     label: t('sessions.resume'),
     icon: 'play',
-    onPress: () => syncEngine.writeRows([{ table: 'session', row: { ...session, endedAt: null } }]),
+    onPress: guardEdit(() =>
+      syncEngine.writeRows([{ table: 'session', row: { ...session, endedAt: null } }]),
+    ),
   };
   return () =>
     sheets.openMenu({
@@ -55,7 +59,7 @@ export function useSessionMenu(session: SessionRow): () => void {
           label: t('sessions.deletion.action'),
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: deleteSession,
+          onPress: guardEdit(deleteSession),
         },
       ],
     });

@@ -2,6 +2,7 @@ import type { StudentRow } from '@chalkline/api';
 import { ABILITY_LEVELS, formatStudentName } from '@chalkline/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { ArchivedClassScreen } from '@/components/ArchivedClassScreen';
 import { LevelPicker } from '@/components/LevelPicker';
 import { ListCard, Row, Text } from '@/components/ui';
 import { UndoDoneFooter } from '@/components/UndoDoneFooter';
@@ -20,6 +21,8 @@ export function AbilitiesScreen(): ReactElement {
   const roster = useRoster(classRow.id, useToday());
   const scopeId = useVisitScopeId();
 
+  if (classRow.archivedAt)
+    return <ArchivedClassScreen classRow={classRow} title={t('students.abilities.title')} />;
   return (
     <RosterScreen
       title={t('students.abilities.title')}

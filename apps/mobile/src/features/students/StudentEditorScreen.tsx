@@ -4,6 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
+import { ArchivedClassScreen } from '@/components/ArchivedClassScreen';
 import { NotFoundScreen } from '@/components/ErrorScreens';
 import { useSheets } from '@/components/sheets';
 import { useToast } from '@/components/ToastHost';
@@ -23,7 +24,11 @@ import { useNamesakeCheck } from './useNamesakeCheck';
 export function StudentEditorScreen(): ReactElement {
   const { studentId } = useLocalSearchParams<{ studentId?: string }>();
   const student = useRow('student', studentId);
-  if (studentId && !student) return <NotFoundScreen />;
+  const classRow = useCurrentClass();
+  const { t } = useLocale();
+  if (studentId && student?.classId !== classRow.id) return <NotFoundScreen />;
+  if (classRow.archivedAt)
+    return <ArchivedClassScreen classRow={classRow} title={t('common.student')} />;
   return <StudentEditor key={studentId} student={student} />;
 }
 

@@ -3,11 +3,13 @@ import { sortByCreation } from '@chalkline/domain';
 import { selectClassRows, selectInstanceResults } from '@chalkline/sync';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { ArchivedClassScreen } from '@/components/ArchivedClassScreen';
 import { NotFoundScreen } from '@/components/ErrorScreens';
 import { Button, EmptyState, Screen } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useCurrentClass } from '@/hooks/useCurrentClass';
 import { useLocale } from '@/hooks/useLocale';
+import { useReportExport } from '@/hooks/useReportExport';
 import { useRoster } from '@/hooks/useRoster';
 import { useRow } from '@/hooks/useRows';
 import { findTool } from '@/tools/registry';
@@ -21,10 +23,12 @@ export function ToolRoute(): ReactElement {
     sessionId?: string;
     instanceId?: string;
   }>();
+  const classRow = useCurrentClass();
   const session = useRow('session', sessionId);
   const instance = useRow('toolInstance', instanceId);
   const tool = findTool(toolId);
-  if (!tool || !session || !instanceId || (instance && instance.tool !== tool.id))
+  if (!tool || !instanceId || session?.classId !== classRow.id) return <NotFoundScreen />;
+  if (instance && (instance.tool !== tool.id || instance.sessionId !== session.id))
     return <NotFoundScreen />;
   return (
     <ToolHost
@@ -47,6 +51,7 @@ interface ToolHostProps {
 function ToolHost({ tool, session, instanceId, instance }: ToolHostProps): ReactElement {
   const locale = useLocale();
   const store = useAppStore();
+  const { openExportMenu } = useReportExport();
   const classRow = useCurrentClass();
   const roster = useRoster(classRow.id, session.date);
   const [previousInstance] = useState(() => {
@@ -56,7 +61,7 @@ function ToolHost({ tool, session, instanceId, instance }: ToolHostProps): React
     ).at(-1);
   });
 
-  if (roster.length === 0 && !tool.worksWithoutStudents) {
+  if (roster.length === 0 && !tool.worksWithoutStudents && !classRow.archivedAt) {
     return (
       <Screen title={tool.getName(locale)} overline={classRow.name}>
         <EmptyState
@@ -96,5 +101,18 @@ function ToolHost({ tool, session, instanceId, instance }: ToolHostProps): React
             buildInstanceReport(instance, { classRow, session, roster }, store.getState(), locale)
         : undefined,
   };
-  return <tool.Screen context={context} />;
+  if (!classRow.archivedAt) return <tool.Screen context={context} />;
+
+  const { buildReport } = context;
+  return (
+    <ArchivedClassScreen classRow={classRow} title={tool.getName(locale)}>
+      {buildReport && (
+        <Button
+          icon="printer-outline"
+          label={locale.t('common.export.open')}
+          onPress={() => openExportMenu(buildReport())}
+        />
+      )}
+    </ArchivedClassScreen>
+  );
 }

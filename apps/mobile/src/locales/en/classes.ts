@@ -42,6 +42,8 @@ export const classes = {
     done: '{{name}} is archived.',
     restore: 'Restore the class',
     restored: '{{name}} is back in your classes.',
+    lockedTitle: '{{name}} is archived',
+    lockedMessage: 'It stays readable. Restore it to make changes.',
     banner: 'This class is archived. Its folders, sessions and term table stay readable.',
   },
   deletion: {

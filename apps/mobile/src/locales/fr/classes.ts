@@ -44,6 +44,8 @@ export const classes: typeof en.classes = {
     done: '{{name}} est archivée.',
     restore: 'Restaurer la classe',
     restored: '{{name}} est de retour dans vos classes.',
+    lockedTitle: '{{name}} est archivée',
+    lockedMessage: 'Elle reste consultable. Restaurez-la pour la modifier.',
     banner:
       'Cette classe est archivée. Ses dossiers, ses séances et son tableau de période restent consultables.',
   },

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Sheet, useSheets } from '@/components/sheets';
 import { Avatar, Card, Column, Icon, Row, Text, Touchable } from '@/components/ui';
 import { UndoButton } from '@/components/UndoButton';
+import { useArchiveGuard } from '@/hooks/useArchiveGuard';
 import { useToday } from '@/hooks/useClockValue';
 import { useLocale } from '@/hooks/useLocale';
 import { useRecorder } from '@/hooks/useRecorder';
@@ -19,7 +20,8 @@ function SwimChecklistSheet({ studentId }: { studentId: string }): ReactElement 
   const student = useRow('student', studentId);
   const classRow = useRow('class', student?.classId);
   const undoScopeId = `swimming:${studentId}`;
-  const writer = useSwimWriter(useToday(), useRecorder(undoScopeId));
+  const guardEdit = useArchiveGuard(student?.classId ?? '');
+  const writer = useSwimWriter(useToday(), guardEdit(useRecorder(undoScopeId)));
   if (!student || !classRow)
     return <Sheet title={t('swimming.title')} message={t('common.errors.notFoundMessage')} />;
 

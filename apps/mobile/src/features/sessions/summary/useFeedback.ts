@@ -3,6 +3,7 @@ import { deriveSummaryId, getResultTimestamp, type ResultOf } from '@chalkline/d
 import { selectRow, selectSessionResults, type RowChange } from '@chalkline/sync';
 import type { Feedback } from '@/components/feedback';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useArchiveGuard } from '@/hooks/useArchiveGuard';
 import { useRecorder } from '@/hooks/useRecorder';
 import { useRuntime } from '@/hooks/useRuntime';
 import { indexResultsByStudent } from '@/tools/shared';
@@ -22,7 +23,8 @@ export function useSessionFeedback(sessionId: string): Map<string, ResultOf<'sum
 /** Returns the function that gives `feedback` to students, as one entry of the undo stack `scopeId`. */
 export function useFeedbackRecorder(session: SessionRow, scopeId: string): FeedbackRecorder {
   const { services, store } = useRuntime();
-  const record = useRecorder(scopeId);
+  const guardEdit = useArchiveGuard(session.classId);
+  const record = guardEdit(useRecorder(scopeId));
 
   const buildChange = (studentId: string, payload: Feedback): RowChange => {
     const id = deriveSummaryId(session.id, studentId);
