@@ -32,6 +32,11 @@ def test_some_but_not_all_swimmers_have_every_step(demo_device):
     assert min(step_counts) < max(step_counts) == 10
 
 
+def test_the_demo_has_results_of_the_team_and_observation_tools(demo_device):
+    tools = {row["tool"] for row in demo_device.pull_rows("result")}
+    assert {"observation", "orienteering", "tournament"} <= tools
+
+
 def test_every_demo_session_is_in_the_past(demo_device):
     assert max(row["date"] for row in demo_device.pull_rows("session")) < TODAY.isoformat()
 

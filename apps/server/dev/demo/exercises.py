@@ -1,5 +1,7 @@
 """What each tool records in a demo lesson. Performances follow ability, with some noise."""
 
+from uuid import uuid4
+
 from dev.demo.builder import Lesson, Student, derive_row_id
 
 FEEDBACK_NOTES = [
@@ -119,3 +121,52 @@ def record_counters(lesson: Lesson) -> None:
             for counter, value in zip(counters, values, strict=True)
         ]
         lesson.add_result(student, "counter", {"counts": counts}, instance_id)
+
+
+def record_observation(lesson: Lesson) -> None:
+    labels = ("Serve", "Footwork", "Use of space")
+    sheet = {"title": "Singles play", "mode": "star"}
+    criteria = [{"id": label.lower(), "label": label} for label in labels]
+    instance_id = lesson.add_tool("observation", {**sheet, "criteria": criteria})
+    for student in lesson.students:
+        marks = [
+            {
+                "criterionId": criterion["id"],
+                "label": criterion["label"],
+                "value": min(3, (student.ability + lesson.random.randint(1, 2)) // 2),
+            }
+            for criterion in criteria
+        ]
+        lesson.add_result(student, "observation", {**sheet, "marks": marks}, instance_id)
+
+
+def record_orienteering(lesson: Lesson) -> None:
+    """Record a free-order course whose cards were read after the finish."""
+    settings = {"mode": "freeOrder", "startMode": "mass"}
+    instance_id = lesson.add_tool("orienteering", settings, duration_min=28)
+    owner = {"sessionId": lesson.session_id, "toolInstanceId": instance_id}
+    controls = [{"id": str(uuid4()), "code": str(code), "points": 10} for code in range(31, 39)]
+    for order, control in enumerate(controls, start=1):
+        lesson.rows.add_row("orienteeringControl", **control, **owner, order=order)
+    for student in lesson.students:
+        found_controls = [
+            control for control in controls if lesson.random.random() < 0.7 + 0.05 * student.ability
+        ]
+        run = {
+            "id": str(uuid4()),
+            "courseName": "A",
+            "controls": controls,
+            "punches": [{"control": control, "offsetS": None} for control in found_controls],
+            "startOffsetS": 0,
+            "finishOffsetS": lesson.random.randint(1200, 1600) - 90 * student.ability,
+        }
+        payload = {"mode": "freeOrder", "runs": [run]}
+        lesson.add_result(student, "orienteering", payload, instance_id)
+        for control in found_controls:
+            lesson.rows.add_row(
+                "punch",
+                id=derive_row_id(student, f"punch:{run['id']}:{control['id']}"),
+                controlId=control["id"],
+                studentId=student.id,
+                at=lesson.format_time(48),
+            )

@@ -7,7 +7,7 @@ from datetime import date, timedelta
 from random import Random
 from typing import Any
 
-from dev.demo import exercises, names
+from dev.demo import exercises, names, team_exercises
 from dev.demo.builder import Lesson, RowBuilder, Student, format_local_time
 
 Exercise = Callable[[Lesson], None]
@@ -55,7 +55,9 @@ CLASS_PLANS = [
         [
             *RUNNING,
             ("Athletics", exercises.record_long_jump),
-            *[("Badminton", exercises.record_impacts)] * 3,
+            *[("Badminton", exercises.record_impacts)] * 2,
+            ("Badminton", exercises.record_observation),
+            ("Orienteering", exercises.record_orienteering),
         ],
     ),
     ClassPlan(
@@ -68,6 +70,7 @@ CLASS_PLANS = [
             ("Athletics", exercises.record_sprint),
             ("Handball", exercises.record_shooting),
             *[("Handball", exercises.record_counters)] * 2,
+            ("Handball", team_exercises.record_tournament),
         ],
     ),
 ]
