@@ -1,8 +1,9 @@
 import { toTimestamp } from '@chalkline/domain';
 import { selectRow } from '@chalkline/sync';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
 import { buildSessionFixture } from '@dev/testing/sessionFixture';
+import { pressButton } from '@dev/testing/userActions';
 import { act, screen } from '@testing-library/react-native';
 
 /** Opens Class Home. Adam has a long jump score in today's Athletics session. */

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { toCalendarDate, toTimestamp } from '@chalkline/domain';
 import type { RowChange } from '@chalkline/sync';
 import { buildClassFixture } from '@dev/testing/fixtures';
-import { pressButton, renderApp } from '@dev/testing/renderApp';
+import { renderApp } from '@dev/testing/renderApp';
+import { pressButton } from '@dev/testing/userActions';
 import { screen } from '@testing-library/react-native';
 
 /** The required fields of each payload, with empty lists. */
