@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import type { ClassMembers } from '../studentCopy';
+import type { ClassMembers } from '../classes/studentCopy';
 import {
   assignImportIds,
   numberNamesakes,

@@ -1,5 +1,5 @@
+import type { ClassMembers } from '../classes/studentCopy';
 import { deriveImportedStudentId } from '../derivedIds';
-import type { ClassMembers } from '../studentCopy';
 import { findNamesakeIndexes, findNewStudents, getNameKey, matchEarlierStudents } from './matching';
 import type { RosterLine } from './sheets';
 import { foldText } from './text';

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { formatStudentName } from '../studentName';
+import { formatStudentName } from '../classes/studentName';
 import { listNameReadings } from './names';
 import { readRosterText } from './readText';
 import { detectRosterSheets, readRosterSheets, swapSheetNames, type RosterSheet } from './sheets';

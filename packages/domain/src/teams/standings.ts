@@ -1,4 +1,4 @@
-import { rankItems } from './ranking';
+import { rankItems } from '../ranking';
 import { getMatchTeamIds, type Match } from './roundRobin';
 
 export type MatchScore = Pick<

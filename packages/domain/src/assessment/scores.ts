@@ -1,5 +1,5 @@
 import type { Schemas } from '@chalkline/api';
-import { rankItems, type Ranked } from './ranking';
+import { rankItems, type Ranked } from '../ranking';
 
 type ScoreDirection = Schemas['ScorePayload']['direction'];
 

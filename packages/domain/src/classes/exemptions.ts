@@ -1,6 +1,6 @@
 import type { ExemptionRow } from '@chalkline/api';
+import { addCalendarDays } from '../calendarDate';
 import { coversDate } from './attendance';
-import { addCalendarDays } from './calendarDate';
 
 export type DateRange = Pick<ExemptionRow, 'fromDate' | 'toDate'>;
 

@@ -1,5 +1,5 @@
 import type { TimerState } from '@chalkline/api';
-import { toTimestamp } from './calendarDate';
+import { toTimestamp } from '../calendarDate';
 
 export type TimerStatus = 'idle' | 'running' | 'paused' | 'ended';
 

@@ -1,5 +1,5 @@
 import type { ResultRow } from '@chalkline/api';
-import { filterResults, sortByCreation } from './results';
+import { filterResults, sortByCreation } from '../results';
 
 const VO2MAX_PER_KMH = 3.5;
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createSeededRandom, PROPERTY_OPTIONS } from '../dev/seededRandom';
+import { createSeededRandom, PROPERTY_OPTIONS } from '../../dev/seededRandom';
 import { drawGroups, drawStudent, shuffleItems } from './draw';
 
 const buildIds = (count: number) => Array.from({ length: count }, (_, index) => `s${index}`);

@@ -1,8 +1,8 @@
 import type { StudentRow, SwimStepRow } from '@chalkline/api';
-import { deriveCopiedResultId, deriveCopiedStudentId, deriveSwimStepId } from './derivedIds';
-import type { ResultOf } from './results';
-import { matchEarlierStudents } from './roster';
-import { getStepDate } from './swimming';
+import { getStepDate } from '../assessment/swimming';
+import { deriveCopiedResultId, deriveCopiedStudentId, deriveSwimStepId } from '../derivedIds';
+import type { ResultOf } from '../results';
+import { matchEarlierStudents } from '../roster';
 
 type NewRow<Row> = Omit<Row, 'updatedAt' | 'deleted'>;
 

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { PROPERTY_OPTIONS } from '../dev/seededRandom';
+import { PROPERTY_OPTIONS } from '../../dev/seededRandom';
 import {
   calculateChallengeRanking,
   continueChallengeRanking,

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import type { ResultOf } from './results';
+import type { ResultOf } from '../results';
 import {
   buildBeepSchedule,
   buildProgressivePayload,

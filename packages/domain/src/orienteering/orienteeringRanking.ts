@@ -1,3 +1,4 @@
+import { rankItems, type Ranked } from '../ranking';
 import {
   evaluateRun,
   getRunDurationS,
@@ -6,7 +7,6 @@ import {
   type OrienteeringPayload,
   type OrienteeringRun,
 } from './orienteeringRun';
-import { rankItems, type Ranked } from './ranking';
 
 export interface OrienteeringSummary {
   foundCount: number;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { PROPERTY_OPTIONS } from '../dev/seededRandom';
+import { PROPERTY_OPTIONS } from '../../dev/seededRandom';
 import { findFreeCourt, listCourtMatches } from './courts';
 import {
   buildRoundRobin,

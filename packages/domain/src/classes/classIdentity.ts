@@ -1,5 +1,5 @@
 import type { ClassRow } from '@chalkline/api';
-import { foldText } from './roster/text';
+import { foldText } from '../roster/text';
 
 type ClassIdentity = Pick<ClassRow, 'name' | 'schoolYear'>;
 

@@ -1,5 +1,5 @@
 import type { MatchRow } from '@chalkline/api';
-import { deriveMatchId } from './derivedIds';
+import { deriveMatchId } from '../derivedIds';
 
 /** A Match row without its sync fields. */
 export type Match = Omit<MatchRow, 'updatedAt' | 'deleted'>;

@@ -1,10 +1,10 @@
 import type { ExemptionRow, ResultRow, SessionRow, SwimStepRow } from '@chalkline/api';
+import { countValidatedSteps } from '../assessment/swimming';
+import { addCalendarDays, parseDate } from '../calendarDate';
+import { filterResults, type ResultTool } from '../results';
+import { getLatestMas } from '../timing/mas';
 import { getAttendance } from './attendance';
-import { addCalendarDays, parseDate } from './calendarDate';
-import { getLatestMas } from './mas';
-import { filterResults, type ResultTool } from './results';
 import { sortSessions } from './session';
-import { countValidatedSteps } from './swimming';
 
 /** Dates are inclusive. A null field does not filter. */
 export interface TermFilter {

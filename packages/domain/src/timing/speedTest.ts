@@ -1,7 +1,7 @@
 import type { ResultRow, Schemas } from '@chalkline/api';
+import { filterResults, sortByCreation, type ResultOf } from '../results';
 import type { Beep } from './beeps';
 import { calculateVo2max } from './mas';
-import { filterResults, sortByCreation, type ResultOf } from './results';
 
 type MasPayload = Schemas['MasPayload'];
 

@@ -1,5 +1,5 @@
 import type { SessionRow } from '@chalkline/api';
-import { toCalendarDate, toTimestamp } from './calendarDate';
+import { toCalendarDate, toTimestamp } from '../calendarDate';
 
 /** A session left open on an earlier date counts as ended; no write is needed to end it. */
 export function isSessionOpen(session: SessionRow, today: string): boolean {
