@@ -58,7 +58,7 @@ test('team tools with too few students', async ({ openDevice }) => {
   await device.captureScreenshot('teams-too-few');
   await device.tap(t('common.back'));
   await device.tap(t('tournament.name'));
-  await device.tap(startsWith(t('tournament.modes.team')), 'radio');
+  await device.tap(matchPrefix(t('tournament.modes.team')), 'radio');
   await device.captureScreenshot('tournament-no-teams');
 });
 

@@ -1,6 +1,7 @@
 import { buildClassFixture, STUDENT_NAMES } from '@dev/testing/fixtures';
-import { advanceTime, pressButton, pressRadio, renderApp, skipTime } from '@dev/testing/renderApp';
+import { advanceTime, renderApp, skipTime } from '@dev/testing/renderApp';
 import { listRenderedLabels } from '@dev/testing/renders';
+import { pressButton, pressRadio } from '@dev/testing/userActions';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 const STUDENT_COUNT = 5;

@@ -284,7 +284,7 @@ test("a team's rank reaches each member's record", async () => {
 
 test('ending the session names the runners who are still out', async () => {
   await openOrienteering();
-  await start();
+  await startClock();
   await pressButton('Back');
   await pressButton('End session');
   expect(screen.getByText('Still out: Adam B., Alice R., Camille D., Chloé V.')).toBeOnTheScreen();
