@@ -79,7 +79,7 @@ export function LapRun({
         <>
           <UndoButton scopeId={instance.id} />
           <PauseButton clock={clock} isIconOnly />
-          <Button icon="stop" label={t('common.finish')} onPress={finishRun} />
+          <Button fill icon="stop" label={t('common.finish')} onPress={finishRun} />
         </>
       }
     >

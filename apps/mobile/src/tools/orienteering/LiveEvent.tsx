@@ -77,7 +77,7 @@ export function LiveEvent({
         <>
           <UndoButton scopeId={instanceId} />
           <PauseButton clock={clock} isIconOnly />
-          <Button icon="stop" label={t('common.finish')} onPress={finishEvent} />
+          <Button fill icon="stop" label={t('common.finish')} onPress={finishEvent} />
         </>
       }
     >
