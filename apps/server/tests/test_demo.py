@@ -41,6 +41,11 @@ def test_every_demo_session_is_in_the_past(demo_device):
     assert max(row["date"] for row in demo_device.pull_rows("session")) < TODAY.isoformat()
 
 
+def test_no_demo_session_falls_in_the_winter_holidays(demo_device):
+    dates = [row["date"] for row in demo_device.pull_rows("session")]
+    assert [day for day in dates if "2026-12-20" <= day <= "2027-01-02"] == []
+
+
 def test_seeding_again_changes_nothing(app, demo_device):
     changes = demo_device.pull_changes()
     with app.app_context():

@@ -116,6 +116,23 @@ def add_exemption(
     )
 
 
+def is_winter_holiday(day: date) -> bool:
+    return not (1, 3) <= (day.month, day.day) <= (12, 19)
+
+
+def list_lesson_days(plan: ClassPlan, today: date) -> list[date]:
+    """Return one date before `today` for each lesson of `plan`, oldest first."""
+    day = today - timedelta(days=(today.weekday() - plan.weekday - 1) % 7 + 1)
+    days: list[date] = []
+    while len(days) < len(plan.lessons):
+        if is_winter_holiday(day):
+            day -= timedelta(weeks=1)
+        else:
+            days.insert(0, day)
+            day -= timedelta(weeks=WEEKS_BETWEEN_LESSONS)
+    return days
+
+
 def add_class(rows: RowBuilder, plan: ClassPlan, today: date) -> None:
     start_year = get_school_year_start(today)
     class_id = rows.add_row(
@@ -129,9 +146,8 @@ def add_class(rows: RowBuilder, plan: ClassPlan, today: date) -> None:
     add_exemption(rows, students[1], today - timedelta(days=1), 5, "Doctor's note")
     add_exemption(rows, students[2], today - timedelta(days=60), 14, "Broken finger")
 
-    last_day = today - timedelta(days=(today.weekday() - plan.weekday - 1) % 7 + 1)
-    for index, (activity, record_exercise) in enumerate(plan.lessons, start=1):
-        day = last_day - timedelta(weeks=WEEKS_BETWEEN_LESSONS * (len(plan.lessons) - index))
+    lesson_days = list_lesson_days(plan, today)
+    for day, (activity, record_exercise) in zip(lesson_days, plan.lessons, strict=True):
         add_exemption(rows, rows.random.choice(students[3:]), day, 1)
         lesson = Lesson(rows, class_id, students, day, activity)
         record_exercise(lesson)
