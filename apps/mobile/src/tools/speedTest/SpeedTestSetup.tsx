@@ -12,7 +12,7 @@ import { ParticipantPicker } from '@/components/studentGrid';
 import { Avatar, Button, ListCard, ListRow } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent, listStudentIds } from '@/hooks/useRoster';
-import { formatDistance, ToolScreen } from '../shared';
+import { formatDistance, ToolScreen, toParticipantIds } from '../shared';
 import { BeepScheduleSheet } from './BeepScheduleSheet';
 import { ProtocolPicker } from './ProtocolPicker';
 import {
@@ -97,7 +97,9 @@ export function SpeedTestSetup({
         <ParticipantPicker
           roster={context.roster}
           selectedIds={listStudentIds(participants)}
-          onChange={(studentIds) => onChange({ ...settings, studentIds })}
+          onChange={(ids) =>
+            onChange({ ...settings, studentIds: toParticipantIds(context.roster, ids) })
+          }
         />
         <SoundCheckRow kinds={isProgressive(protocol) ? PROGRESSIVE_SOUNDS : TIMED_RUN_SOUNDS} />
       </ListCard>

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { buildClassFixture } from '@dev/testing/fixtures';
 import { renderApp, skipTime } from '@dev/testing/renderApp';
+import { buildLateArrival } from '@dev/testing/teamFixtures';
 import { pressButton, pressRadio, startClock, typeOnKeypad } from '@dev/testing/userActions';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 async function openSpeedTest(protocol: RegExp) {
   const fixture = buildClassFixture({ studentCount: 3, excusedIndexes: [1] });
@@ -11,7 +12,7 @@ async function openSpeedTest(protocol: RegExp) {
   await pressRadio(protocol);
   const getPayloads = () =>
     app.getClassRows('result', fixture.classId).map((result) => result.payload);
-  return { app, getPayloads };
+  return { app, classId: fixture.classId, getPayloads };
 }
 
 async function startTest(protocol: RegExp) {
@@ -83,6 +84,16 @@ describe('a progressive test', () => {
     await pressButton('Finish');
     await pressButton(/^Give these 2 students/);
     expect(screen.getAllByText('+1.0')).toHaveLength(2);
+  });
+
+  test('a late arrival joins a test for which everyone was chosen', async () => {
+    const { app, classId } = await openSpeedTest(/^VAMEVAL/);
+    await pressButton(/^Who takes part/);
+    await pressButton('Everyone');
+    await pressButton('Done');
+    await startClock();
+    await act(() => app.syncEngine.writeRows([buildLateArrival(classId)]));
+    expect(screen.getByText('3 still running')).toBeOnTheScreen();
   });
 
   test('discarding deletes the results', async () => {
