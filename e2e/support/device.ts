@@ -1,8 +1,8 @@
 import path from 'node:path';
-import { AxeBuilder } from '@axe-core/playwright';
 import { readPdf, type PdfContent } from '@chalkline/reports/dev';
 import { expect, test, type Locator, type Page } from '@playwright/test';
 import type { Language, Locale } from '../../apps/mobile/src/locales';
+import { findSeriousViolations } from './accessibility';
 import { matchPrefix } from './patterns';
 
 const SCREENSHOT_DIRECTORY = path.join(import.meta.dirname, '../../screenshots');
@@ -94,13 +94,7 @@ export class Device {
     await this.page.waitForTimeout(TRANSITION_DURATION_MS);
     const variant = test.info().project.name.replace('screenshots-', '');
     await this.page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, variant, `${name}.png`) });
-    const { violations } = await new AxeBuilder({ page: this.page })
-      // Both rules concern a web page's title and keyboard scrolling, which a phone app lacks.
-      .disableRules(['document-title', 'scrollable-region-focusable'])
-      .analyze();
-    const seriousViolations = violations
-      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-      .map(({ id, nodes }) => `${id}: ${nodes[0]?.failureSummary} ${nodes[0]?.html}`);
+    const seriousViolations = await findSeriousViolations(this.page);
     expect.soft(seriousViolations, `axe violations in ${name}`).toEqual([]);
   }
 }
