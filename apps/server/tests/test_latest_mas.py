@@ -42,3 +42,10 @@ def test_it_ignores_conflict_copies(phone, tablet, student):
     loser = edit_row(row, 9, payload=build_mas_payload(20), createdAt=build_timestamp(30))
     tablet.upsert("result", loser)
     assert phone.pull_row("student", student)["latestMas"] == 12
+
+
+def test_the_greater_id_wins_between_results_created_together(phone, student):
+    rows = [build_result(student, mas, createdAt=build_timestamp(5)) for mas in (11, 12, 13)]
+    phone.push([build_item("result", row) for row in rows])
+    expected_mas = max(rows, key=lambda row: row["id"])["payload"]["masKmh"]
+    assert phone.pull_row("student", student)["latestMas"] == expected_mas

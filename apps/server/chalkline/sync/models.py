@@ -96,8 +96,10 @@ class SessionModel(SyncedModel):
 
 class ResultModel(SyncedModel):
     __tablename__ = "results"
-    # The last two columns serve the lookup of a student's newest MAS.
-    __table_args__ = create_table_arguments("student_id", "tool", "created_at")
+    # The columns after the first cover the lookup of a student's newest MAS.
+    __table_args__ = create_table_arguments(
+        "student_id", "tool", "deleted", "original_result_id", "created_at"
+    )
 
     student_id: Mapped[Uuid]
     session_id: Mapped[Uuid | None]

@@ -4,11 +4,11 @@ from collections.abc import Collection, Iterator
 from functools import cache
 from typing import Any
 
-from sqlalchemy import Select, bindparam, func, literal, select, union_all, update
+from sqlalchemy import Select, and_, bindparam, false, func, literal, select, union_all, update
 from sqlalchemy.dialects.mysql import Insert, insert
 
 from chalkline.database import db
-from chalkline.sync.tables import RESULT, STUDENT, TABLES, SyncTable, Version, WireRow
+from chalkline.sync.tables import RESULT, TABLES, SyncTable, Version, WireRow
 
 AnySelect = Select[*tuple[Any, ...]]
 
@@ -89,29 +89,33 @@ def mark_children_deleted(
     return db.session.connection().execute(statement).rowcount
 
 
-def select_latest_mas(teacher_id: str, student_ids: Collection[str]) -> dict[str, float | None]:
-    """Return the MAS of the newest MAS Result of each live student; conflict copies are ignored."""
-    results, students = RESULT.sql.c, STUDENT.sql.c
-    newest_payload = (
-        select(results.payload)
+def select_latest_mas(teacher_id: str, student_ids: Collection[str]) -> dict[str, float]:
+    """Return the newest MAS of each student who has one; conflict copies are ignored."""
+    results = RESULT.sql.c
+    is_current_mas = and_(
+        results.teacher_id == teacher_id,
+        results.tool == "mas",
+        results.deleted == false(),
+        results.original_result_id.is_(None),
+    )
+    newest = (
+        select(results.student_id, func.max(results.created_at).label("created_at"))
         .with_hint(RESULT.sql, "FORCE INDEX (ix_parent)")
-        .where(
-            results.teacher_id == teacher_id,
-            results.student_id == students.id,
-            results.tool == "mas",
-            results.original_result_id.is_(None),
-            ~results.deleted,
-        )
-        .order_by(results.created_at.desc(), results.id.desc())
-        .limit(1)
-        .scalar_subquery()
+        .where(is_current_mas, results.student_id.in_(student_ids))
+        .group_by(results.student_id)
+        .subquery()
     )
     records = db.session.execute(
-        select(students.id, newest_payload).where(
-            students.teacher_id == teacher_id, students.id.in_(student_ids), ~students.deleted
-        )
+        select(results.student_id, results.payload)
+        # Otherwise MySQL reads every MAS Result of the teacher and probes `newest` for each.
+        .prefix_with("STRAIGHT_JOIN")
+        .join_from(newest, RESULT.sql, results.student_id == newest.c.student_id)
+        .with_hint(RESULT.sql, "FORCE INDEX (ix_parent)")
+        .where(is_current_mas, results.created_at == newest.c.created_at)
+        # Of two Results created at the same time, the greater id comes last and wins.
+        .order_by(results.id)
     )
-    return {student_id: payload["masKmh"] if payload else None for student_id, payload in records}
+    return {student_id: payload["masKmh"] for student_id, payload in records}
 
 
 def filter_changed(statement: AnySelect, table: SyncTable) -> AnySelect:

@@ -90,9 +90,10 @@ class WorkingSet:
             return
         mas_by_student_id = queries.select_latest_mas(self._teacher.id, self._mas_student_ids)
         changed_students = []
-        for student_id, latest_mas in mas_by_student_id.items():
-            student = self._versions[STUDENT][student_id]
-            if student.row["latestMas"] != latest_mas:
+        for student_id in sorted(self._mas_student_ids):
+            student = self.get_version(STUDENT, student_id)
+            latest_mas = mas_by_student_id.get(student_id)
+            if student and not student.row["deleted"] and student.row["latestMas"] != latest_mas:
                 row = {**student.row, "latestMas": latest_mas}
                 changed_students.append(Version(row, student.device_id))
         self._upsert_versions(STUDENT, changed_students)

@@ -125,7 +125,7 @@ def upgrade() -> None:
         sa.Column("tool", KEYWORD, nullable=False),
         sa.Column("payload", JSON_TEXT, nullable=False),
         sa.Column("created_at", DATETIME, nullable=False),
-        parent_index=["student_id", "tool", "created_at"],
+        parent_index=["student_id", "tool", "deleted", "original_result_id", "created_at"],
     )
     create_synced_table(
         "swim_steps",
