@@ -24,6 +24,7 @@ export default defineConfig<DeviceOptions>({
   timeout: 180_000,
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
+  retries: process.env.CI ? 2 : 0,
   fullyParallel: true,
   reporter: 'list',
   use: {

@@ -33,6 +33,8 @@ export class Device {
 
   async tap(name: string | RegExp, role?: Parameters<Page['getByRole']>[0]): Promise<void> {
     await this.getControl(name, role).click();
+    // Navigation renders in later tasks. Until they have run, a locator matches the previous screen.
+    await this.page.evaluate("scheduler.postTask(() => {}, { priority: 'background' })");
   }
 
   async fillField(label: string, text: string): Promise<void> {
