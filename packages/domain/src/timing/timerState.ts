@@ -25,10 +25,6 @@ export function pauseTimer(timerState: TimerState, nowMs: number): TimerState {
   return { ...timerState, pausedAt: toTimestamp(nowMs) };
 }
 
-export function resumeTimer(timerState: TimerState, nowMs: number): TimerState {
-  return startTimer(nowMs - getElapsedMs(timerState, nowMs));
-}
-
 export function endTimer(timerState: TimerState, nowMs: number): TimerState {
   return { ...timerState, endedAt: timerState.endedAt ?? toTimestamp(nowMs) };
 }
