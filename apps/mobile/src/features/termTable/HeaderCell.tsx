@@ -37,7 +37,7 @@ export function HeaderCell({
     <Animated.View style={[styles.cell, { height }, pinnedStyle]}>
       <Touchable
         aria-label={t(isSorted ? sortedKey : 'termTable.sortBy', { label })}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={[styles.button, isNameColumn && styles.nameButton]}
       >
         <Text

@@ -41,7 +41,7 @@ export function ControlTile({
         role={isChecked === undefined ? 'button' : 'checkbox'}
         aria-checked={isChecked}
         aria-label={label}
-        onPress={() => onPress()}
+        onPress={onPress}
         style={[styles.tile, tone && getTint(theme, theme.colors[tone])]}
       >
         <Row gap="xxs" style={styles.line}>

@@ -1,15 +1,7 @@
 import { countMatches, getPoolCountRange, suggestPoolCount } from '@chalkline/domain';
 import { useState, type ReactElement } from 'react';
 import { ParticipantPicker } from '@/components/studentGrid';
-import {
-  Banner,
-  Button,
-  ListCard,
-  ListRow,
-  SegmentedControl,
-  Stepper,
-  Toggle,
-} from '@/components/ui';
+import { Banner, Button, ListCard, SegmentedControl, Stepper, ToggleRow } from '@/components/ui';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useLocale } from '@/hooks/useLocale';
 import { filterPresent, listStudentIds } from '@/hooks/useRoster';
@@ -160,8 +152,8 @@ export function TournamentSetup({ context }: { context: TournamentContext }): Re
         )}
         {isIndividual && poolCount > 1 && (
           <ToggleRow
-            label={t('tournament.poolsByAbility')}
-            hint={t(
+            title={t('tournament.poolsByAbility')}
+            subtitle={t(
               `tournament.poolsByAbilityHints.${settings.groupsPoolsByAbility ? 'on' : 'off'}`,
             )}
             value={settings.groupsPoolsByAbility ?? false}
@@ -170,8 +162,8 @@ export function TournamentSetup({ context }: { context: TournamentContext }): Re
         )}
         {!isRoundRobin && previousChallenge && (
           <ToggleRow
-            label={t('tournament.continueRanking')}
-            hint={
+            title={t('tournament.continueRanking')}
+            subtitle={
               continuesChallenge
                 ? t('tournament.continueRankingHint', {
                     date: locale.formatDate(previousChallenge.instance.createdAt, 'medium'),
@@ -184,18 +176,5 @@ export function TournamentSetup({ context }: { context: TournamentContext }): Re
         )}
       </ListCard>
     </ToolScreen>
-  );
-}
-
-interface ToggleRowProps {
-  label: string;
-  hint: string;
-  value: boolean;
-  onChange: (value: boolean) => void;
-}
-
-function ToggleRow({ hint, ...toggleProps }: ToggleRowProps): ReactElement {
-  return (
-    <ListRow title={toggleProps.label} subtitle={hint} trailing={<Toggle {...toggleProps} />} />
   );
 }
